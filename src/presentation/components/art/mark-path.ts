@@ -1,0 +1,19 @@
+/** Width and height of the square view box of `MARK_PATH`. */
+export const MARK_VIEW_BOX_SIZE = 100;
+
+/**
+ * The Emberlog mark: a flame above a log whose end ring and grain form a bulleted logbook entry.
+ * Requires the `evenodd` fill rule. After a change, run `npx tsx scripts/generate-icons.ts`.
+ */
+export const MARK_PATH = [
+  // Flame
+  'M53 2C54 16 67 21 74 32C81 44 79 56 71 64H59.5C64 55 55 50 51.5 39C43 46 36 55 40.5 64H29C19 55 20 38 30 26C31 31 33.5 35 37 37C36 23 42 9 53 2Z',
+  // Log
+  'M26 70H74a14 14 0 0 1 0 28H26a14 14 0 0 1 0-28Z',
+  // End ring
+  'M26 75a9 9 0 1 0 0 18a9 9 0 0 0 0-18Z',
+  'M26 80a4 4 0 1 1 0 8a4 4 0 0 1 0-8Z',
+  // Grain lines
+  'M44 77H75a2.4 2.4 0 0 1 0 4.8H44a2.4 2.4 0 0 1 0-4.8Z',
+  'M44 86.2H63a2.4 2.4 0 0 1 0 4.8H44a2.4 2.4 0 0 1 0-4.8Z',
+].join('');
