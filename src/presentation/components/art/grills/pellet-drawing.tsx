@@ -10,7 +10,7 @@ export function PelletDrawing(): ReactElement {
     <G>
       <Stroke d="M36 66l-4 30M74 66l4 30M34 84h42" />
       <Stroke d="M78 44h7q4 0 4-4V24" color={PALETTE.iron} width={6} />
-      <Path d="M81 24l8-6 8 6z" fill={PALETTE.iron} />
+      <Rect x={83} y={20} width={12} height={5} rx={2} fill={PALETTE.iron} />
       <Rect x={26} y={31} width={56} height={38} rx={7} fill={PALETTE.iron} />
       <Rect x={32} y={35} width={44} height={21} rx={5} fill={PALETTE.enamel} />
       <Stroke d="M42 50h24" color={PALETTE.cream} />
