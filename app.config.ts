@@ -1,0 +1,62 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.emberlog';
+
+const config: ExpoConfig = {
+  name: 'Emberlog',
+  slug: 'emberlog',
+  scheme: 'emberlog',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icons/ember/ios.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/ember/android-foreground.png',
+      backgroundImage: './assets/icons/ember/android-background.png',
+      monochromeImage: './assets/icons/android-monochrome.png',
+    },
+  },
+  experiments: { reactCompiler: true },
+  plugins: [
+    // The first plugin runs last, so it can remove what the others add.
+    './plugins/with-minimal-permissions.ts',
+    './plugins/with-app-icons.ts',
+    './plugins/with-durable-storage.ts',
+    './plugins/with-private-cloud.ts',
+    './plugins/with-widgets.ts',
+    '@react-native-community/datetimepicker',
+    'expo-localization',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Emberlog uses the camera to add photos to your cooks and recipes.',
+        photosPermission: 'Emberlog adds the photos that you choose to your cooks and recipes.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/icons/notification.png', color: '#B5380A' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/icons/splash-light.png',
+        imageWidth: 160,
+        backgroundColor: '#F7EFE7',
+        dark: { image: './assets/icons/splash-dark.png', backgroundColor: '#15100D' },
+      },
+    ],
+  ],
+};
+
+export default config;

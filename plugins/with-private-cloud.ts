@@ -1,0 +1,5 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+const withPrivateCloud: ConfigPlugin = (config) => config;
+
+export default withPrivateCloud;
