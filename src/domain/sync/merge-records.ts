@@ -1,0 +1,64 @@
+import { isLiveRecord } from '@domain/records/record';
+import type { RecordSet } from '@domain/records/record-set';
+
+interface RecordVersion {
+  id: string;
+  updatedAt: string;
+  deleted: boolean;
+}
+
+/** Last write wins. Every phone breaks a tie the same way: deletion first, then by content. */
+function isNewerVersion(candidate: RecordVersion, current: RecordVersion): boolean {
+  if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
+  if (candidate.deleted || current.deleted) return !current.deleted;
+  // Every stored record is schema output, so equal content has equal key order.
+  return JSON.stringify(candidate) > JSON.stringify(current);
+}
+
+function selectNewerVersions<Version extends RecordVersion>(
+  localVersions: Version[],
+  incomingVersions: Version[],
+): Version[] {
+  const localById = new Map(localVersions.map((version) => [version.id, version]));
+  const newerById = new Map<string, Version>();
+  for (const candidate of incomingVersions) {
+    const current = newerById.get(candidate.id) ?? localById.get(candidate.id);
+    if (current === undefined || isNewerVersion(candidate, current)) {
+      newerById.set(candidate.id, candidate);
+    }
+  }
+  return [...newerById.values()];
+}
+
+function applyVersions<Version extends RecordVersion>(
+  versions: Version[],
+  newerVersions: Version[],
+): Version[] {
+  const pairs = [...versions, ...newerVersions].map((version) => [version.id, version] as const);
+  return [...new Map(pairs).values()];
+}
+
+/** Returns the ids of the photos that live cooks and recipes list. */
+export function getListedPhotoIds(records: Pick<RecordSet, 'cooks' | 'recipes'>): Set<string> {
+  const owners = [...records.cooks.filter(isLiveRecord), ...records.recipes.filter(isLiveRecord)];
+  return new Set(owners.flatMap((owner) => owner.photoIds));
+}
+
+/** Returns the records of `incoming` that must be written over `local`, for sync and import. */
+export function mergeRecords(local: RecordSet, incoming: RecordSet): RecordSet {
+  const cooks = selectNewerVersions(local.cooks, incoming.cooks);
+  const recipes = selectNewerVersions(local.recipes, incoming.recipes);
+  const listedPhotoIds = getListedPhotoIds({
+    cooks: applyVersions(local.cooks, cooks),
+    recipes: applyVersions(local.recipes, recipes),
+  });
+  const localPhotoIds = new Set(local.photos.map((photo) => photo.id));
+
+  return {
+    grills: selectNewerVersions(local.grills, incoming.grills),
+    cooks,
+    recipes,
+    photos: incoming.photos.filter(({ id }) => listedPhotoIds.has(id) && !localPhotoIds.has(id)),
+    entries: selectNewerVersions(local.entries, incoming.entries),
+  };
+}
