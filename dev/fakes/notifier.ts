@@ -1,0 +1,5 @@
+import type { Notifier } from '@domain/reminders/notifier';
+
+export function createPreviewNotifier(_context: object): Notifier {
+  return {};
+}

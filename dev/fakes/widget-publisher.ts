@@ -1,0 +1,5 @@
+import type { WidgetPublisher } from '@domain/widgets/widget-publisher';
+
+export function createPreviewWidgetPublisher(): WidgetPublisher {
+  return {};
+}

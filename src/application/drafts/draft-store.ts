@@ -1,0 +1,7 @@
+import type { ApplicationCore } from '@application/application-core';
+
+export type DraftStore = object;
+
+export function createDraftStore(_core: ApplicationCore): DraftStore {
+  return {};
+}

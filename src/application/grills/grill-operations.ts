@@ -1,0 +1,30 @@
+import type { ApplicationCore } from '@application/application-core';
+import { selectGrillUsage } from '@application/logbook/logbook-selectors';
+import type { WriteResult } from '@application/logbook/logbook-store';
+import { getNextMetadata } from '@application/logbook/next-metadata';
+import { type Grill, grillSchema } from '@domain/grills/grill';
+import { markDeleted, type RecordFields } from '@domain/records/record';
+
+export function saveGrill(
+  { logbook, services }: ApplicationCore,
+  grillId: string,
+  fields: RecordFields<Grill>,
+): Promise<WriteResult> {
+  return logbook.getState().writeRecords((records) => {
+    const metadata = getNextMetadata(records, grillId, services.clock.getNow());
+    return { grills: [grillSchema.parse({ ...fields, ...metadata })] };
+  });
+}
+
+/** Fails while a cook refers to the grill. */
+export function deleteGrill(
+  { logbook, services }: ApplicationCore,
+  grillId: string,
+): Promise<WriteResult> {
+  return logbook.getState().writeRecords((records) => {
+    if (selectGrillUsage(records).has(grillId))
+      throw new Error(`Cooks refer to grillId ${grillId}`);
+    const grill = records.grills.get(grillId);
+    return { grills: grill === undefined ? [] : [markDeleted(grill, services.clock.getNow())] };
+  });
+}

@@ -1,0 +1,88 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LogbookRepository, StorageStatus } from '@domain/records/logbook-repository';
+import { isLiveRecord } from '@domain/records/record';
+import type { RecordChanges, RecordSet } from '@domain/records/record-set';
+import { createFailure, createSuccess, type Result } from '@domain/result';
+import { createTaskQueue } from '@domain/system/task-queue';
+import { sortEntriesOldestFirst } from '@domain/timeline/timeline-entry';
+
+import { applyChanges, EMPTY_RECORDS, type LogbookRecords } from './logbook-records';
+
+export type WriteResult = Result<void, 'write_failed'>;
+
+/**
+ * Computes a write from the latest records. No other write runs between this call and the write,
+ * so it must not await a logbook action; `loadAllRecords` reads storage from inside it.
+ */
+type BuildChanges = (
+  records: LogbookRecords,
+  loadAllRecords: () => Promise<RecordSet>,
+) => RecordChanges | Promise<RecordChanges>;
+
+export interface LogbookState extends LogbookRecords {
+  storageStatus: StorageStatus;
+  /** Rejects when storage cannot be opened. */
+  loadLogbook: () => Promise<void>;
+  /** Adds the cook's entries to `timelines`, where writes then keep them current. */
+  loadTimeline: (cookId: string) => Promise<Result<void, 'read_failed'>>;
+  /** Reads every stored record with the status of that moment. Rejects rather than omit any. */
+  readAllRecords: () => Promise<{ records: RecordSet; storageStatus: StorageStatus }>;
+  /** The one write path of edits, sync and import. State changes only after storage has. */
+  writeRecords: (buildChanges: BuildChanges) => Promise<WriteResult>;
+}
+
+export type LogbookStore = StoreApi<LogbookState>;
+
+export function createLogbookStore(repository: LogbookRepository): LogbookStore {
+  const enqueueTask = createTaskQueue();
+
+  return createStore<LogbookState>((set, get) => {
+    function publishRecords(records: Partial<LogbookRecords>): void {
+      set({ ...records, storageStatus: repository.getStatus() });
+    }
+
+    async function loadTimeline(cookId: string): Promise<void> {
+      if (get().timelines.has(cookId)) return;
+      const versions = await repository.loadTimeline(cookId);
+      const entries = sortEntriesOldestFirst(versions.filter(isLiveRecord));
+      publishRecords({ timelines: new Map(get().timelines).set(cookId, entries) });
+    }
+
+    async function writeRecords(buildChanges: BuildChanges): Promise<WriteResult> {
+      let changes: RecordChanges;
+      try {
+        changes = await buildChanges(get(), repository.loadAllRecords);
+        await repository.saveChanges(changes);
+      } catch {
+        return createFailure('write_failed');
+      }
+      publishRecords(applyChanges(get(), changes));
+      return createSuccess(undefined);
+    }
+
+    return {
+      ...EMPTY_RECORDS,
+      storageStatus: repository.getStatus(),
+
+      loadLogbook: () =>
+        enqueueTask(async () => {
+          publishRecords(applyChanges(EMPTY_RECORDS, await repository.loadStartupRecords()));
+        }),
+
+      loadTimeline: (cookId) =>
+        enqueueTask(() => loadTimeline(cookId)).then(createSuccess, () =>
+          createFailure('read_failed'),
+        ),
+
+      readAllRecords: () =>
+        enqueueTask(async () => {
+          const records = await repository.loadAllRecords();
+          publishRecords({});
+          return { records, storageStatus: get().storageStatus };
+        }),
+
+      writeRecords: (buildChanges) => enqueueTask(() => writeRecords(buildChanges)),
+    };
+  });
+}

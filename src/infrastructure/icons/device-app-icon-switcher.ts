@@ -1,0 +1,5 @@
+import type { AppIconSwitcher } from '@domain/icons/app-icon-switcher';
+
+export function createDeviceAppIconSwitcher(): AppIconSwitcher {
+  return {};
+}

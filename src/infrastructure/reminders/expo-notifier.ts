@@ -1,0 +1,5 @@
+import type { Notifier } from '@domain/reminders/notifier';
+
+export function createExpoNotifier(): Notifier {
+  return {};
+}

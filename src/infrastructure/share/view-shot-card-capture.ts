@@ -1,0 +1,5 @@
+import type { CardCapture } from '@domain/share/card-capture';
+
+export function createViewShotCardCapture(): CardCapture {
+  return {};
+}

@@ -1,0 +1,131 @@
+import type { LogbookRepository, StartupRecords } from '@domain/records/logbook-repository';
+import type { RecordSet } from '@domain/records/record-set';
+import { parseJson } from '@domain/system/parse-json';
+import type { IdGenerator, KeyValueStore } from '@domain/system/system-ports';
+
+import { applyShardEdit, groupChangesByShardKey, type ShardRecord } from './shard-edits';
+import {
+  getQuarantineKey,
+  getTimelineKey,
+  listShardKeys,
+  METADATA_KEY,
+  TIMELINE_KEY_PREFIX,
+} from './shard-keys';
+import { createMetadata, readMetadata } from './storage-metadata';
+
+type ReadShards = (keys: string[]) => Promise<ShardRecord[][]>;
+
+function isShard(value: unknown): value is ShardRecord[] {
+  return (
+    Array.isArray(value) &&
+    value.every((record: Partial<ShardRecord> | null) => typeof record?.id === 'string')
+  );
+}
+
+async function readRecords<Type extends keyof RecordSet>(
+  readShards: ReadShards,
+  keys: string[],
+): Promise<RecordSet[Type]> {
+  // Records pass their schema before they are written, and parsing them again would slow launch.
+  return (await readShards(keys)).flat() as RecordSet[Type];
+}
+
+async function readStartupRecords(readShards: ReadShards): Promise<StartupRecords> {
+  return {
+    grills: await readRecords<'grills'>(readShards, listShardKeys('grills')),
+    cooks: await readRecords<'cooks'>(readShards, listShardKeys('cooks')),
+    recipes: await readRecords<'recipes'>(readShards, listShardKeys('recipes')),
+  };
+}
+
+export function createShardedLogbookRepository(
+  keyValueStore: KeyValueStore,
+  idGenerator: IdGenerator,
+): LogbookRepository {
+  let metadata = createMetadata(idGenerator.createId());
+  const damagedKeys = new Set<string>();
+
+  async function quarantineShard(key: string, text: string): Promise<void> {
+    damagedKeys.add(key);
+    metadata = createMetadata(idGenerator.createId());
+    await keyValueStore.setItems([
+      [METADATA_KEY, JSON.stringify(metadata)],
+      [getQuarantineKey(key, metadata.epoch), text],
+    ]);
+    await keyValueStore.removeItems([key]);
+  }
+
+  /** A corrupt shard reads as empty once it is quarantined. Rejects when it stays in place. */
+  async function readShards(keys: string[]): Promise<ShardRecord[][]> {
+    const texts = await keyValueStore.getItems(keys);
+    const shards: ShardRecord[][] = [];
+    for (const [index, key] of keys.entries()) {
+      const text = texts[index] ?? '[]';
+      const value = parseJson(text);
+      const isValid = isShard(value);
+      if (!isValid) await quarantineShard(key, text);
+      shards.push(isValid ? value : []);
+    }
+    return shards;
+  }
+
+  /** One unreadable key fails a whole batch, so a failed batch is read again key by key. */
+  async function readAvailableShards(keys: string[]): Promise<ShardRecord[][]> {
+    try {
+      return await readShards(keys);
+    } catch {
+      const shards: ShardRecord[][] = [];
+      for (const key of keys) {
+        await readShards([key]).then(
+          (keyShards) => shards.push(...keyShards),
+          () => damagedKeys.add(key),
+        );
+      }
+      return shards;
+    }
+  }
+
+  return {
+    async loadStartupRecords() {
+      const [metadataText] = await keyValueStore.getItems([METADATA_KEY]);
+      metadata = readMetadata(parseJson(metadataText)) ?? metadata;
+      return readStartupRecords(readAvailableShards);
+    },
+
+    loadTimeline: (cookId) => readRecords<'entries'>(readShards, [getTimelineKey(cookId)]),
+
+    async loadAllRecords() {
+      const keys = await keyValueStore.listKeys();
+      const timelineKeys = keys.filter((key) => key.startsWith(TIMELINE_KEY_PREFIX));
+      return {
+        ...(await readStartupRecords(readShards)),
+        photos: await readRecords<'photos'>(readShards, listShardKeys('photos')),
+        entries: await readRecords<'entries'>(readShards, timelineKeys),
+      };
+    },
+
+    async saveChanges(changes) {
+      const editsByKey = groupChangesByShardKey(changes);
+      const removedKeys = (changes.removedTimelineIds ?? []).map(getTimelineKey);
+      if (editsByKey.size === 0 && removedKeys.length === 0) return;
+
+      const shards = await readShards([...editsByKey.keys()]);
+      const items = [...editsByKey].map(([key, edit], index): [string, string] => [
+        key,
+        JSON.stringify(applyShardEdit(shards[index] ?? [], edit)),
+      ]);
+      // iOS can store part of a batch. The revision goes first, so that sync notices that part.
+      const nextMetadata = { ...metadata, revision: metadata.revision + 1 };
+      await keyValueStore.setItems([[METADATA_KEY, JSON.stringify(nextMetadata)]]);
+      metadata = nextMetadata;
+      await keyValueStore.setItems(items);
+      await keyValueStore.removeItems(removedKeys);
+    },
+
+    getStatus: () => ({
+      epoch: metadata.epoch,
+      revision: metadata.revision,
+      damagedShardCount: damagedKeys.size,
+    }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { CloudPorts } from '@domain/sync/cloud-ports';
+
+export function createDeviceCloudPorts(_ports: object): CloudPorts {
+  return {};
+}
