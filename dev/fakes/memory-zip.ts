@@ -33,7 +33,9 @@ function listZipFiles(zipBytes: Uint8Array): ArchiveFile[] {
 }
 
 function isWithinPath(filePath: string, path: string): boolean {
-  return filePath === path || ['/', '\\'].some((separator) => filePath.startsWith(path + separator));
+  return (
+    filePath === path || ['/', '\\'].some((separator) => filePath.startsWith(path + separator))
+  );
 }
 
 /** Reads a real zip from memory. Unlike the phone's library, fflate verifies no checksum. */

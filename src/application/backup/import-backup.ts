@@ -43,7 +43,10 @@ async function writePhotoFiles(
   return photos.map(([photoId]) => photoId);
 }
 
-async function adoptUnit({ logbook, settings }: ApplicationCore, { unit }: OpenBackup): Promise<void> {
+async function adoptUnit(
+  { logbook, settings }: ApplicationCore,
+  { unit }: OpenBackup,
+): Promise<void> {
   const { grills, cooks, recipes } = logbook.getState();
   if (unit === null || grills.size + cooks.size + recipes.size > 0) return;
   const result = await settings.getState().updateSettings({ unit });
@@ -99,7 +102,9 @@ function createRestoreOffer(core: ApplicationCore, backup: OpenBackup): RestoreO
     reviveDeletedRecords(local, backup.records, core.services.clock.getNow());
   return {
     restoreRecords: (onProgress) =>
-      runBackupTask(() => mergeBackup(core, backup, getIncoming, onProgress).finally(backup.reader.close)),
+      runBackupTask(() =>
+        mergeBackup(core, backup, getIncoming, onProgress).finally(backup.reader.close),
+      ),
     decline: backup.reader.close,
   };
 }

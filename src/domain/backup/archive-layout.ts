@@ -55,7 +55,9 @@ export function readArchiveLayout(files: ArchiveFile[]): ArchiveLayout {
 
   const rootSegments = splitPath(dataFile.path).slice(0, -1);
   const filesByPath = new Map(
-    files.filter((file) => file.byteCount > 0).map((file) => [splitPath(file.path).join('/'), file]),
+    files
+      .filter((file) => file.byteCount > 0)
+      .map((file) => [splitPath(file.path).join('/'), file]),
   );
   return {
     dataFile,

@@ -22,7 +22,8 @@ export const BACKUP_LIMITS: Record<LimitName, number> = {
 const MAX_ENTRY_VERSIONS_PER_COOK = 2 * MAX_ENTRIES_PER_COOK;
 
 export function assertWithinLimit(limitName: LimitName, value: number): void {
-  if (value > BACKUP_LIMITS[limitName]) throw new BackupError({ code: 'limit_exceeded', limitName });
+  if (value > BACKUP_LIMITS[limitName])
+    throw new BackupError({ code: 'limit_exceeded', limitName });
 }
 
 function countByCookId(entries: RecordSet['entries']): Map<string, number> {

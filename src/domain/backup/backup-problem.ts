@@ -3,11 +3,7 @@ import type { RecordSet } from '@domain/records/record-set';
 export type RecordType = keyof RecordSet;
 
 export type LimitName =
-  | 'totalByteCount'
-  | 'dataByteCount'
-  | 'photoByteCount'
-  | 'fileCount'
-  | RecordType;
+  'totalByteCount' | 'dataByteCount' | 'photoByteCount' | 'fileCount' | RecordType;
 
 export interface InvalidRecord {
   recordType: RecordType;

@@ -1,0 +1,129 @@
+import { unzipSync } from 'fflate';
+
+import { deleteCook } from '@application/cooks/cook-operations';
+import { MAX_ENTRIES_PER_COOK } from '@domain/timeline/timeline-entry';
+import { buildBackupRecords, getLastSharedZip, readBackupData } from '@test/backup-files';
+import { buildCook, buildEntry, TEST_NOW } from '@test/builders';
+import { createPhotoBytes } from '@test/fakes/photo-fakes';
+import { createTestApplication } from '@test/test-services';
+
+import { exportBackup } from '../export-backup';
+import { exportZip, ignoreProgress, importZip } from './backup-helpers';
+
+const records = buildBackupRecords();
+const [cook] = records.cooks;
+
+test('exportBackup shares a zip named after the local date', async () => {
+  const application = await createTestApplication({ now: '2027-07-05T02:30:00.000Z' });
+
+  await exportZip(application);
+
+  expect(application.services.fileSharer.sharedFiles).toMatchObject([
+    { fileName: 'emberlog-2027-07-04.zip', mimeType: 'application/zip' },
+  ]);
+});
+
+test('data.json holds the version, the records and the settings', async () => {
+  const data = readBackupData(await exportZip(await createTestApplication({ records })));
+
+  expect(data).toEqual({
+    schemaVersion: 1,
+    exportedAt: TEST_NOW.toISOString(),
+    ...records,
+    photos: expect.arrayContaining(records.photos),
+    settings: expect.objectContaining({ unit: 'F' }),
+  });
+});
+
+test('the zip holds data.json and the listed photos only', async () => {
+  const application = await createTestApplication({ records });
+  await application.services.photoStore.writePhotoBytes('unlisted', createPhotoBytes('unlisted'));
+
+  const paths = Object.keys(unzipSync(await exportZip(application)));
+
+  expect(new Set(paths)).toEqual(
+    new Set(['data.json', ...records.photos.map((photo) => photo.localUri)]),
+  );
+});
+
+test('a deleted cook is exported as a tombstone', async () => {
+  const application = await createTestApplication({ records });
+  await deleteCook(application, cook.id);
+
+  const data = readBackupData(await exportZip(application));
+
+  expect(data.cooks).toMatchObject([{ id: cook.id, deleted: true }]);
+});
+
+describe.each([
+  ['missing', (files) => files.delete(cook.photoIds[0])],
+  ['empty', (files) => files.set(cook.photoIds[0], new Uint8Array())],
+])('with a photo whose file is %s', (_state, damageFile) => {
+  let application;
+  let result;
+
+  beforeEach(async () => {
+    application = await createTestApplication({ records });
+    damageFile(application.services.photoStore.files);
+    result = await exportBackup(application, ignoreProgress);
+  });
+
+  test('exportBackup counts the photo', () => {
+    expect(result.value).toEqual({ missingPhotoCount: 1 });
+  });
+
+  test('the export imports with the other photos', async () => {
+    const zipBytes = getLastSharedZip(application.services);
+
+    const { value } = await importZip(await createTestApplication(), zipBytes);
+
+    expect(value.report.photos.addedCount).toBe(2);
+  });
+});
+
+test('exportBackup names a cook whose timeline import would refuse', async () => {
+  const entries = Array.from({ length: MAX_ENTRIES_PER_COOK + 1 }, () =>
+    buildEntry({ cookId: cook.id }),
+  );
+  const application = await createTestApplication({ records: { ...records, entries } });
+
+  const result = await exportBackup(application, ignoreProgress);
+
+  expect(result.error).toEqual({ code: 'timeline_too_long', cookTitle: 'Texas brisket' });
+});
+
+test('exportBackup fails rather than omit an unreadable shard', async () => {
+  const application = await createTestApplication({ records });
+  application.services.keyValueStore.unreadableKeys.add(`logbook/entries/${cook.id}`);
+
+  expect((await exportBackup(application, ignoreProgress)).error).toEqual({ code: 'read_failed' });
+});
+
+test('exportBackup reports a share sheet that does not open', async () => {
+  const application = await createTestApplication({ records });
+  application.services.fileSharer.isFailing = true;
+
+  expect((await exportBackup(application, ignoreProgress)).error).toEqual({ code: 'share_failed' });
+});
+
+test('exportBackup removes its temporary files after a failed write', async () => {
+  const application = await createTestApplication({ records });
+  const { backupArchive } = application.services;
+  backupArchive.overrides.addFile = () => Promise.reject(new Error('ENOSPC'));
+
+  const result = await exportBackup(application, ignoreProgress);
+
+  expect(result.error).toEqual({ code: 'write_failed' });
+  expect(backupArchive.openHandles.size).toBe(0);
+});
+
+test('exportBackup lets timers run while it works on a large logbook', async () => {
+  const cooks = Array.from({ length: 1000 }, () => buildCook());
+  const application = await createTestApplication({ records: { cooks } });
+  const onTimeout = jest.fn();
+  setTimeout(onTimeout, 0);
+
+  await exportZip(application);
+
+  expect(onTimeout).toHaveBeenCalled();
+});
