@@ -32,12 +32,14 @@ export function createApplication(services: Services): Application {
 }
 
 /** Loads what the first screen needs. */
-export async function loadApplication(core: ApplicationCore): Promise<Result<void, LoadError>> {
+export async function loadApplication({
+  logbook,
+  settings,
+  drafts,
+}: Application): Promise<Result<void, LoadError>> {
   try {
-    await Promise.all([
-      core.logbook.getState().loadLogbook(),
-      core.settings.getState().loadSettings(),
-    ]);
+    await Promise.all([logbook.getState().loadLogbook(), settings.getState().loadSettings()]);
+    await drafts.loadDrafts();
     return createSuccess(undefined);
   } catch (error) {
     return createFailure(error instanceof NewerFormatError ? 'newer_format' : 'read_failed');

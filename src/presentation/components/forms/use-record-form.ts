@@ -1,0 +1,108 @@
+import { usePreventRemove, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { deletePhotoFiles } from '@application/photos/photo-files';
+import { useOverlays } from '@presentation/components/overlays/use-overlays';
+import { useApplication } from '@presentation/hooks/use-application';
+import { texts } from '@presentation/i18n';
+import { useAppNavigation } from '@presentation/navigation/routes';
+
+import type { PhotoFieldValue } from './photo-field';
+import { type Form, type FormOptions, useForm } from './use-form';
+
+/** JSON values, so that they can be stored as a draft. */
+interface RecordValues {
+  /** The id of the record that is being edited, or a new one. Saving twice writes one record. */
+  id: string;
+  photos?: PhotoFieldValue;
+}
+
+interface RecordFormOptions<Values, Fields> extends Pick<FormOptions<Values, Fields>, 'schema'> {
+  /** Called once. */
+  getInitialValues: () => Values;
+  /** Resolves to whether the record was stored. `changedValues` is what the user changed. */
+  saveRecord: (fields: Fields, changedValues: Partial<Values>) => Promise<boolean>;
+  /** Runs in place of going back, once the record is stored. */
+  onSaved?: (values: Values) => void;
+}
+
+export interface RecordForm<Values> extends Form<Values> {
+  /** Leaves without asking, such as after deleting the record. */
+  closeForm: () => void;
+}
+
+function getChangedValues<Values extends object>(
+  initial: Values,
+  current: Values,
+): Partial<Values> {
+  const changedValues: Partial<Values> = {};
+  for (const name in current) {
+    const isChanged = JSON.stringify(current[name]) !== JSON.stringify(initial[name]);
+    if (isChanged) changedValues[name] = current[name];
+  }
+  return changedValues;
+}
+
+/** The form of a screen: keeps a draft, asks before discarding changes and closes after saving. */
+export function useRecordForm<Values extends RecordValues, Fields>({
+  getInitialValues,
+  schema,
+  saveRecord,
+  onSaved,
+}: RecordFormOptions<Values, Fields>): RecordForm<Values> {
+  const { drafts, services } = useApplication();
+  const { confirmDiscard, showToast } = useOverlays();
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const [initialValues] = useState(getInitialValues);
+  const [draftValues] = useState(() => drafts.getDraft(route.key)?.changedValues ?? {});
+  const [outcome, setOutcome] = useState<'saved' | 'closed' | null>(null);
+
+  const form = useForm({
+    initialValues: { ...initialValues, ...draftValues },
+    schema,
+    async onSubmit(fields, values) {
+      if (outcome !== null) return;
+      if (await saveRecord(fields, getChangedValues(initialValues, values))) setOutcome('saved');
+    },
+  });
+  const { values } = form;
+  const isDirty = form.isDirty || Object.keys(draftValues).length > 0;
+
+  usePreventRemove(isDirty && outcome === null, ({ data }) => {
+    void confirmDiscard().then(async (isConfirmed) => {
+      if (!isConfirmed) return;
+      navigation.dispatch(data.action);
+      await deletePhotoFiles(
+        services.photoStore,
+        values.photos?.newPhotos.map(({ id }) => id) ?? [],
+      );
+    });
+  });
+
+  useEffect(() => {
+    if (outcome !== null) return;
+    const changedValues = getChangedValues(initialValues, values);
+    const hasChanges = Object.keys(changedValues).length > 0;
+    drafts.saveDraft({
+      route,
+      changedValues: hasChanges ? { ...changedValues, id: values.id } : {},
+    });
+  }, [drafts, initialValues, outcome, route, values]);
+
+  const announceDraft = useEffectEvent(() => {
+    if (isDirty) showToast({ message: texts.common.draftRestored, tone: 'info' });
+  });
+  useEffect(() => announceDraft(), []);
+
+  // An effect, so that the discard prompt is disarmed before the screen leaves.
+  const leaveScreen = useEffectEvent(() => {
+    if (outcome === 'saved' && onSaved !== undefined) onSaved(values);
+    else navigation.goBack();
+  });
+  useEffect(() => {
+    if (outcome !== null) leaveScreen();
+  }, [outcome]);
+
+  return { ...form, isDirty, closeForm: () => setOutcome('closed') };
+}

@@ -1,0 +1,126 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { Pressable } from '@presentation/components/controls/pressable';
+import { Text } from '@presentation/components/text/text';
+import { texts } from '@presentation/i18n';
+import { DURATIONS_MS, GUTTER, SPACING } from '@presentation/theme/metrics';
+import { createStylesHook } from '@presentation/theme/use-theme';
+
+import type { OpenSheet } from './overlay-store';
+import { getSheetSurfaceStyle, SheetHeader } from './sheet-header';
+import { useOverlays } from './use-overlays';
+import { SheetGuardContext } from './use-sheet-guard';
+
+const DISMISS_DISTANCE = 80;
+
+export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { confirmDiscard } = useOverlays();
+  const keyboard = useReanimatedKeyboardAnimation();
+  const dragOffset = useSharedValue(0);
+  const [hasChanges, setHasChanges] = useState(false);
+
+  async function dismissSheet(): Promise<void> {
+    if (!sheet.isDismissible) return;
+    if (!hasChanges || (await confirmDiscard())) sheet.closeSheet();
+  }
+
+  const onBackPress = useEffectEvent(() => {
+    if (isTop) void dismissSheet();
+    return isTop;
+  });
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const dragGesture = usePanGesture({
+    enabled: sheet.isDismissible,
+    onUpdate: (event) => {
+      'worklet';
+      dragOffset.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: (event) => {
+      'worklet';
+      dragOffset.set(withTiming(0));
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
+    },
+  });
+
+  // The keyboard's height is negative while it is open.
+  const panelStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(insets.bottom, -keyboard.height.value),
+    transform: [{ translateY: dragOffset.get() }],
+  }));
+
+  return (
+    <>
+      <Animated.View
+        aria-hidden
+        entering={FadeIn.duration(DURATIONS_MS.sheetEnter)}
+        exiting={FadeOut.duration(DURATIONS_MS.sheetExit)}
+        style={styles.backdrop}
+      >
+        <Pressable
+          role="button"
+          label={texts.common.close}
+          tabIndex={-1}
+          onPress={() => void dismissSheet()}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <Animated.View
+        aria-hidden={!isTop}
+        entering={SlideInDown.duration(DURATIONS_MS.sheetEnter)}
+        exiting={SlideOutDown.duration(DURATIONS_MS.sheetExit)}
+        pointerEvents="box-none"
+        style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={sheet.title}
+          aria-modal={isTop}
+          onAccessibilityEscape={() => void dismissSheet()}
+          style={[styles.panel, panelStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false}>
+              <SheetHeader
+                title={sheet.title}
+                onClose={sheet.isDismissible ? dismissSheet : undefined}
+              />
+            </View>
+          </GestureDetector>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {sheet.message !== undefined && <Text color="textMuted">{sheet.message}</Text>}
+            <SheetGuardContext value={setHasChanges}>{sheet.content}</SheetGuardContext>
+          </ScrollView>
+        </Animated.View>
+      </Animated.View>
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  frame: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  panel: { ...getSheetSurfaceStyle(colors), flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+}));

@@ -1,0 +1,9 @@
+import { createContext, use, useEffect } from 'react';
+
+export const SheetGuardContext = createContext<((hasChanges: boolean) => void) | null>(null);
+
+/** Call it in a sheet's content: while `hasChanges`, dismissing the sheet asks first. */
+export function useSheetGuard(hasChanges: boolean): void {
+  const setHasChanges = use(SheetGuardContext);
+  useEffect(() => setHasChanges?.(hasChanges), [hasChanges, setHasChanges]);
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { addPhotoFiles } from '@application/photos/photo-files';
+import { MAX_PHOTO_COUNT, type NewPhoto } from '@domain/photos/photo';
+import type { PhotoSource } from '@domain/photos/photo-picker';
+import { useOverlays } from '@presentation/components/overlays/use-overlays';
+import { useApplication } from '@presentation/hooks/use-application';
+import { texts } from '@presentation/i18n';
+
+interface PhotoPickerFlow {
+  isAdding: boolean;
+  /**
+   * Asks for the source, stores the picked files and explains every refusal. The caller must list
+   * the returned photos in their owner, or delete their files.
+   */
+  pickNewPhotos: (photoCount: number) => Promise<NewPhoto[]>;
+}
+
+export function usePhotoPicker(): PhotoPickerFlow {
+  const { services } = useApplication();
+  const { chooseOption, confirmAction, showToast } = useOverlays();
+  const [isAdding, setIsAdding] = useState(false);
+
+  async function pickUris(source: PhotoSource, maxCount: number): Promise<string[]> {
+    const result = await services.photoPicker.pickPhotos(source, maxCount);
+    if (result.ok) return result.value;
+    if (result.error === 'unavailable') {
+      showToast({ message: texts.photos.unavailable[source], tone: 'error' });
+      return [];
+    }
+    const confirmLabel = texts.common.openSettings;
+    if (await confirmAction({ ...texts.photos.denied[source], confirmLabel })) {
+      services.appShell.openSystemSettings();
+    }
+    return [];
+  }
+
+  async function pickNewPhotos(photoCount: number): Promise<NewPhoto[]> {
+    if (photoCount >= MAX_PHOTO_COUNT) {
+      showToast({ message: texts.photos.limit, tone: 'info' });
+      return [];
+    }
+    const source = await chooseOption<PhotoSource>({
+      title: texts.photos.add,
+      options: [
+        { value: 'camera', label: texts.photos.camera, icon: 'camera-outline' },
+        { value: 'library', label: texts.photos.library, icon: 'images-outline' },
+      ],
+    });
+    if (source === undefined) return [];
+
+    const uris = await pickUris(source, MAX_PHOTO_COUNT - photoCount);
+    setIsAdding(true);
+    const newPhotos = await addPhotoFiles(services, uris);
+    setIsAdding(false);
+    if (newPhotos.length < uris.length)
+      showToast({ message: texts.photos.addFailed, tone: 'error' });
+    return newPhotos;
+  }
+
+  return { isAdding, pickNewPhotos };
+}

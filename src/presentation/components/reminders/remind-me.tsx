@@ -1,0 +1,3 @@
+export function RemindMe(_props: { cookId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useReminderOffer(): () => Promise<void> {
+  return () => Promise.resolve();
+}
