@@ -1,0 +1,3 @@
+export function useExternalLinks(): void {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useNotificationScheduler(): void {
+  return undefined;
+}

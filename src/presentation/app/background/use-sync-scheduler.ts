@@ -1,0 +1,3 @@
+export function useSyncScheduler(): void {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function useWidgetUpdates(): void {
+  return undefined;
+}

@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { CookDetailScreen } from '@presentation/screens/cook-detail';
+import { CookFormScreen } from '@presentation/screens/cook-form';
+import { CooksScreen } from '@presentation/screens/cooks';
+import { GrillFormScreen } from '@presentation/screens/grill-form';
+import { GrillsScreen } from '@presentation/screens/grills';
+import { IdeaScreen } from '@presentation/screens/idea';
+import { PhotoViewerScreen } from '@presentation/screens/photo-viewer';
+import { RecipeDetailScreen } from '@presentation/screens/recipe-detail';
+import { RecipeFormScreen } from '@presentation/screens/recipe-form';
+import { RecipesScreen } from '@presentation/screens/recipes';
+import { SettingsScreen } from '@presentation/screens/settings';
+import { ShareCardScreen } from '@presentation/screens/share-card';
+import { StatsScreen } from '@presentation/screens/stats';
+import { TourScreen } from '@presentation/screens/tour';
+
+import type { StackParams, TabParams } from './routes';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const Stack = createNativeStackNavigator<StackParams>();
+
+// These screens slide up but are not native modals, which would cover the app's sheets and toasts.
+const TASK_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+  gestureEnabled: false,
+};
+
+const VIEWER_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Cooks" component={CooksScreen} />
+      <Tab.Screen name="Grills" component={GrillsScreen} />
+      <Tab.Screen name="Recipes" component={RecipesScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="CookDetail" component={CookDetailScreen} />
+      <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={VIEWER_OPTIONS} />
+      <Stack.Group screenOptions={TASK_OPTIONS}>
+        <Stack.Screen name="Tour" component={TourScreen} />
+        <Stack.Screen name="CookForm" component={CookFormScreen} />
+        <Stack.Screen name="GrillForm" component={GrillFormScreen} />
+        <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
+        <Stack.Screen name="ShareCard" component={ShareCardScreen} />
+        <Stack.Screen name="Idea" component={IdeaScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

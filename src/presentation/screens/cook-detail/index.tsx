@@ -1,0 +1,3 @@
+export function CookDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CookFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CooksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GrillFormScreen(): null {
+  return null;
+}

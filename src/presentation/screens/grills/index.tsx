@@ -1,0 +1,3 @@
+export function GrillsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IdeaScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AppIconSection(): null {
+  return null;
+}

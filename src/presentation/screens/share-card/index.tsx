@@ -1,0 +1,3 @@
+export function ShareCardScreen(): null {
+  return null;
+}
