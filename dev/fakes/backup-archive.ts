@@ -1,6 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { BackupArchive } from '@domain/backup/backup-archive';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { createMemoryZipReader, createMemoryZipWriter } from './memory-zip';
 

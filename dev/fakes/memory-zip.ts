@@ -1,6 +1,5 @@
-import { unzipSync, zipSync } from 'fflate';
-
 import type { ArchiveFile, ArchiveReader, ArchiveWriter } from '@domain/backup/backup-archive';
+import { unzipSync, zipSync } from 'fflate';
 
 /** Builds a real zip in memory. `storeZip` returns the URI at which it keeps the bytes. */
 export function createMemoryZipWriter(
