@@ -114,5 +114,7 @@ module.exports = defineConfig([
   },
   ...Object.entries(OUTER_LAYERS).map(createLayerConfig),
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  // Only code that Metro bundles has its environment variables inlined.
+  { files: ['playwright.config.ts', 'benchmarks/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
 ]);

@@ -17,6 +17,7 @@ function createPhoneProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],

@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // These libraries have native code, and each ships the mock that is used here.
@@ -14,3 +15,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Jest has no layout, and a dropdown opens only after it has measured its field.
+View.prototype.measureInWindow = (callback) => callback(16, 100, 358, 50);
