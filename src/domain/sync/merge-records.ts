@@ -1,6 +1,8 @@
 import { isLiveRecord } from '@domain/records/record';
 import type { RecordSet } from '@domain/records/record-set';
 
+import { isPurged } from './retention';
+
 interface RecordVersion {
   id: string;
   updatedAt: string;
@@ -48,17 +50,23 @@ export function getListedPhotoIds(records: Pick<RecordSet, 'cooks' | 'recipes'>)
 export function mergeRecords(local: RecordSet, incoming: RecordSet): RecordSet {
   const cooks = selectNewerVersions(local.cooks, incoming.cooks);
   const recipes = selectNewerVersions(local.recipes, incoming.recipes);
+  const mergedCooks = applyVersions(local.cooks, cooks);
   const listedPhotoIds = getListedPhotoIds({
-    cooks: applyVersions(local.cooks, cooks),
+    cooks: mergedCooks,
     recipes: applyVersions(local.recipes, recipes),
   });
   const localPhotoIds = new Set(local.photos.map((photo) => photo.id));
+  // A phone that has not purged a cook yet still sends its entries, which must not return.
+  const purgedCookIds = new Set(mergedCooks.filter(isPurged).map((cook) => cook.id));
+  const entries = incoming.entries.filter(
+    (entry) => entry.deleted || !purgedCookIds.has(entry.cookId),
+  );
 
   return {
     grills: selectNewerVersions(local.grills, incoming.grills),
     cooks,
     recipes,
     photos: incoming.photos.filter(({ id }) => listedPhotoIds.has(id) && !localPhotoIds.has(id)),
-    entries: selectNewerVersions(local.entries, incoming.entries),
+    entries: selectNewerVersions(local.entries, entries),
   };
 }

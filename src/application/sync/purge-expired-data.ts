@@ -1,0 +1,61 @@
+import * as z from 'zod';
+
+import type { ApplicationCore } from '@application/application-core';
+import { deletePhotoFiles } from '@application/photos/photo-files';
+import type { RecordSet } from '@domain/records/record-set';
+import { createDeviceValue } from '@domain/sync/device-value';
+import { getListedPhotoIds, mergeRecords } from '@domain/sync/merge-records';
+import { createEmptyRecordSet } from '@domain/sync/record-sets';
+import { planPurge } from '@domain/sync/retention';
+
+import { trackUnlistedPhotos } from './unlisted-photos';
+
+/** A purge reads every record, so it does not run with each sync. */
+const PURGE_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** Resolves to whether everything was written. */
+async function purgeRecordsAndPhotos(core: ApplicationCore, now: Date): Promise<boolean> {
+  const { logbook, services } = core;
+  const fileIds = await services.photoStore.listPhotoIds();
+  let expiredPhotoIds: string[] = [];
+  let retainedTombstones: RecordSet['entries'] = [];
+
+  const purgeResult = await logbook.getState().writeRecords(async (_, loadAllRecords) => {
+    const records = await loadAllRecords();
+    const storedIds = [...fileIds, ...records.photos.map((photo) => photo.id)];
+    const expiredIds = trackUnlistedPhotos(core, 'local', storedIds);
+    // After a write that failed part-way, storage can list a photo that the state does not.
+    for (const id of getListedPhotoIds(records)) expiredIds.delete(id);
+    const plan = planPurge(records, now);
+    expiredPhotoIds = [...expiredIds];
+    retainedTombstones = plan.retainedTombstones;
+    const removedPhotos = records.photos.filter((photo) => expiredIds.has(photo.id));
+    return { ...plan.changes, removedPhotos };
+  });
+  if (!purgeResult.ok) return false;
+  await deletePhotoFiles(services.photoStore, expiredPhotoIds);
+  if (retainedTombstones.length === 0) return true;
+
+  const tombstones = { ...createEmptyRecordSet(), entries: retainedTombstones };
+  const tombstoneResult = await logbook
+    .getState()
+    .writeRecords(async (_, loadAllRecords) => mergeRecords(await loadAllRecords(), tombstones));
+  return tombstoneResult.ok;
+}
+
+/**
+ * Once a day, purges what has been deleted or unlisted for 30 days. It needs no cloud, and never
+ * rejects: the next call repeats a failed purge.
+ */
+export async function purgeExpiredData(core: ApplicationCore): Promise<void> {
+  const { clock, cloud } = core.services;
+  const lastPurgeTime = createDeviceValue(cloud.deviceState, 'last-purge-time', z.number());
+  const now = clock.getNow();
+  try {
+    // The absolute difference also covers a clock that was set back.
+    if (Math.abs(now.getTime() - (lastPurgeTime.readValue() ?? 0)) < PURGE_INTERVAL_MS) return;
+    if (await purgeRecordsAndPhotos(core, now)) lastPurgeTime.writeValue(now.getTime());
+  } catch {
+    // The sync that follows reports a storage failure.
+  }
+}
