@@ -25,7 +25,9 @@ test.each([
 ])('the entitlement %s holds %s', (key, value) => {
   const entitlements = projects.readText('ios/Emberlog/Emberlog.entitlements').replace(/\s/g, '');
 
-  expect(entitlements).toContain(`<key>com.apple.developer.${key}</key><array><string>${value}</string></array>`);
+  expect(entitlements).toContain(
+    `<key>com.apple.developer.${key}</key><array><string>${value}</string></array>`,
+  );
 });
 
 test('the Android manifest enables backup with both rule files', async () => {
@@ -72,10 +74,14 @@ test('Android 8 and earlier include only the snapshot', async () => {
 test.each(['apple', 'android'])('autolinking finds the native module for %s', (platform) => {
   const cliPath = require.resolve('expo/bin/autolinking');
 
-  const output = execFileSync(process.execPath, [cliPath, 'resolve', '--platform', platform, '--json'], {
-    cwd: projects.getPath('.'),
-    encoding: 'utf8',
-  });
+  const output = execFileSync(
+    process.execPath,
+    [cliPath, 'resolve', '--platform', platform, '--json'],
+    {
+      cwd: projects.getPath('.'),
+      encoding: 'utf8',
+    },
+  );
 
   expect(output).toContain('EmberlogCloudModule');
 });

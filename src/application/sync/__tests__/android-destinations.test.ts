@@ -2,7 +2,14 @@ import { createMemoryContainer } from '@dev/fakes/memory-cloud';
 import { buildCook, createTestId } from '@test/builders';
 import { launchApplication } from '@test/test-services';
 
-import { createPhone, editRecord, getCook, getOutcome, listFileNames, syncPhones } from './test-phones';
+import {
+  createPhone,
+  editRecord,
+  getCook,
+  getOutcome,
+  listFileNames,
+  syncPhones,
+} from './test-phones';
 
 const cook = buildCook({ photoIds: [createTestId()] });
 

@@ -5,7 +5,12 @@ import { advanceDays, createPhone, editRecord, readRecords, syncPhones } from '.
 const photoId = createTestId();
 const cook = buildCook({ photoIds: [photoId] });
 const entry = buildEntry({ cookId: cook.id });
-const records = { grills: [buildGrill()], cooks: [cook], recipes: [buildRecipe()], entries: [entry] };
+const records = {
+  grills: [buildGrill()],
+  cooks: [cook],
+  recipes: [buildRecipe()],
+  entries: [entry],
+};
 
 let files;
 let phone;
@@ -22,11 +27,14 @@ async function syncAfterDays(dayCount) {
   return readRecords(phone);
 }
 
-test.each(['grills', 'cooks', 'recipes'])('deleted %s become tombstones after 30 days', async (type) => {
-  const { id, updatedAt } = await editRecord(phone, type, records[type][0], { deleted: true });
+test.each(['grills', 'cooks', 'recipes'])(
+  'deleted %s become tombstones after 30 days',
+  async (type) => {
+    const { id, updatedAt } = await editRecord(phone, type, records[type][0], { deleted: true });
 
-  expect((await syncAfterDays(30))[type]).toEqual([{ id, updatedAt, deleted: true }]);
-});
+    expect((await syncAfterDays(30))[type]).toEqual([{ id, updatedAt, deleted: true }]);
+  },
+);
 
 test('a deleted record keeps its content for 29 days', async () => {
   const deletedCook = await editRecord(phone, 'cooks', cook, { deleted: true });
@@ -37,7 +45,9 @@ test('a deleted record keeps its content for 29 days', async () => {
 test('a deleted entry becomes a tombstone with its cookId', async () => {
   const { id, updatedAt } = await editRecord(phone, 'entries', entry, { deleted: true });
 
-  expect((await syncAfterDays(30)).entries).toEqual([{ id, updatedAt, deleted: true, cookId: cook.id }]);
+  expect((await syncAfterDays(30)).entries).toEqual([
+    { id, updatedAt, deleted: true, cookId: cook.id },
+  ]);
 });
 
 test('entries are purged with their deleted cook', async () => {

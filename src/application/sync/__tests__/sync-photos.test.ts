@@ -3,7 +3,15 @@ import { buildCook, createTestId } from '@test/builders';
 import { createPhotoBytes } from '@test/fakes/photo-fakes';
 import { launchApplication } from '@test/test-services';
 
-import { advanceDays, createPhone, editRecord, getOutcome, listFileNames, syncPhones, truncateBytes } from './test-phones';
+import {
+  advanceDays,
+  createPhone,
+  editRecord,
+  getOutcome,
+  listFileNames,
+  syncPhones,
+  truncateBytes,
+} from './test-phones';
 
 const photoIds = [createTestId(), createTestId()];
 const cook = buildCook({ photoIds });
@@ -67,7 +75,9 @@ describe('transfers', () => {
   });
 
   test('an unreadable photo does not hold back the next one', async () => {
-    jest.spyOn(second.services.cloud.container, 'readBytes').mockRejectedValueOnce(new Error('EIO'));
+    jest
+      .spyOn(second.services.cloud.container, 'readBytes')
+      .mockRejectedValueOnce(new Error('EIO'));
 
     await syncPhones(second);
 

@@ -2,11 +2,26 @@ import { getShardKey, getTimelineKey } from '@infrastructure/storage/shard-keys'
 import { buildCook, buildEntry, buildGrill, buildRecipe, TEST_NOW } from '@test/builders';
 import { launchApplication } from '@test/test-services';
 
-import { createPhone, editRecord, flushPromises, getCook, getOutcome, listFileNames, readRecords, syncPhones, truncateBytes } from './test-phones';
+import {
+  createPhone,
+  editRecord,
+  flushPromises,
+  getCook,
+  getOutcome,
+  listFileNames,
+  readRecords,
+  syncPhones,
+  truncateBytes,
+} from './test-phones';
 
 const cook = buildCook();
 const entry = buildEntry({ cookId: cook.id });
-const records = { grills: [buildGrill()], cooks: [cook], recipes: [buildRecipe()], entries: [entry] };
+const records = {
+  grills: [buildGrill()],
+  cooks: [cook],
+  recipes: [buildRecipe()],
+  entries: [entry],
+};
 
 let files;
 let first;
@@ -204,14 +219,17 @@ describe('uploads that are not finished', () => {
 });
 
 describe('a cloud that fails', () => {
-  test.each(['offline', 'full', 'signed_out'])('%s is reported without setting lastSyncAt', async (condition) => {
-    first.services.cloud.container.condition = condition;
+  test.each(['offline', 'full', 'signed_out'])(
+    '%s is reported without setting lastSyncAt',
+    async (condition) => {
+      first.services.cloud.container.condition = condition;
 
-    await syncPhones(first);
+      await syncPhones(first);
 
-    expect(getOutcome(first)).toBe(condition);
-    expect(first.settings.getState().lastSyncAt).toBeNull();
-  });
+      expect(getOutcome(first)).toBe(condition);
+      expect(first.settings.getState().lastSyncAt).toBeNull();
+    },
+  );
 
   test('a call times out after 10 s', async () => {
     const { container, taskScheduler } = first.services.cloud;

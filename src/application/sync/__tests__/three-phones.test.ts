@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { isLiveRecord } from '@domain/records/record';
-import { buildCook, buildEntry, buildGrill, buildRecipe, createTestId, getInstantFromNow } from '@test/builders';
+import {
+  buildCook,
+  buildEntry,
+  buildGrill,
+  buildRecipe,
+  createTestId,
+  getInstantFromNow,
+} from '@test/builders';
 
 import { createNetworkedPhone } from './simulated-network';
 import { advanceDays, editRecord, MINUTES_PER_DAY, readRecords, syncPhones } from './test-phones';
@@ -24,7 +31,10 @@ const stepsArbitrary = fc.array(
     action: fc.constantFrom(...WRITE_ACTIONS, 'edit', ...NETWORK_ACTIONS),
     type: fc.constantFrom(...TYPES, 'cooks', 'entries'),
     recordIndex: fc.nat(2),
-    deliveries: fc.array(fc.constantFrom('whole', 'truncated', 'late'), { minLength: 1, maxLength: 3 }),
+    deliveries: fc.array(fc.constantFrom('whole', 'truncated', 'late'), {
+      minLength: 1,
+      maxLength: 3,
+    }),
     // Zero is frequent, so that versions tie.
     elapsedMinutes: fc.constantFrom(0, 0, 1, 600),
   }),
@@ -38,14 +48,21 @@ const scenarioArbitrary = fc.array(stepsArbitrary, {
 });
 
 function buildRecord(type, cookId) {
-  const builders = { grills: buildGrill, cooks: buildCook, recipes: buildRecipe, entries: buildEntry };
+  const builders = {
+    grills: buildGrill,
+    cooks: buildCook,
+    recipes: buildRecipe,
+    entries: buildEntry,
+  };
   return builders[type]({ id: createTestId(), cookId });
 }
 
 function selectVisibleRecords(records) {
   const cookIds = new Set(records.cooks.filter(isLiveRecord).map(({ id }) => id));
   return TYPES.flatMap((type) => records[type])
-    .filter((record) => isLiveRecord(record) && (!('cookId' in record) || cookIds.has(record.cookId)))
+    .filter(
+      (record) => isLiveRecord(record) && (!('cookId' in record) || cookIds.has(record.cookId)),
+    )
     .sort((first, second) => first.id.localeCompare(second.id));
 }
 
@@ -54,10 +71,14 @@ async function writeVersion(phone, { action, type, recordIndex }, writtenVersion
   const cook = records.cooks.filter(isLiveRecord)[recordIndex];
   if (action === 'create' && type === 'entries' && cook === undefined) return;
   const record =
-    action === 'create' ? buildRecord(type, cook?.id) : records[type].filter(isLiveRecord)[recordIndex];
+    action === 'create'
+      ? buildRecord(type, cook?.id)
+      : records[type].filter(isLiveRecord)[recordIndex];
   if (record === undefined) return;
   const fields =
-    action === 'delete' ? { deleted: true } : { [TEXT_FIELDS[type]]: `Edit ${writtenVersions.length}` };
+    action === 'delete'
+      ? { deleted: true }
+      : { [TEXT_FIELDS[type]]: `Edit ${writtenVersions.length}` };
   writtenVersions.push(await editRecord(phone, type, record, fields));
 }
 
@@ -75,8 +96,10 @@ async function runSteps(phones, steps, writtenVersions) {
 
 async function exchangeAllFiles(phones) {
   for (const phone of phones) {
-    phone.downloadFiles(['whole']);
-    await syncPhones(phone);
+    for (const delivery of ['truncated', 'whole']) {
+      phone.downloadFiles([delivery]);
+      await syncPhones(phone);
+    }
     phone.uploadFiles();
   }
 }
@@ -85,7 +108,12 @@ async function runScenario([firstSteps, ...laterSteps]) {
   const serverFiles = new Map();
   const cooks = [buildRecord('cooks'), buildRecord('cooks')];
   const entries = [...cooks, ...cooks].map(({ id }) => buildRecord('entries', id));
-  const records = { grills: [buildRecord('grills')], recipes: [buildRecord('recipes')], cooks, entries };
+  const records = {
+    grills: [buildRecord('grills')],
+    recipes: [buildRecord('recipes')],
+    cooks,
+    entries,
+  };
   const writtenVersions = Object.values(records).flat();
   const phones = [];
   for (const offsetDays of CLOCK_OFFSET_DAYS) {
@@ -119,7 +147,10 @@ async function runScenario([firstSteps, ...laterSteps]) {
 function listLatestVersionGroups(writtenVersions) {
   return [...new Set(writtenVersions.map(({ id }) => id))].map((id) => {
     const versions = writtenVersions.filter((version) => version.id === id);
-    const latestInstant = versions.map(({ updatedAt }) => updatedAt).sort().at(-1);
+    const latestInstant = versions
+      .map(({ updatedAt }) => updatedAt)
+      .sort()
+      .at(-1);
     return versions.filter(({ updatedAt }) => updatedAt === latestInstant);
   });
 }
@@ -158,7 +189,9 @@ test('only a later write to the same record replaces an edit', () => {
     );
 
     for (const versions of liveGroups) {
-      expect(versions).toContainEqual(visibleRecordLists[0].find(({ id }) => id === versions[0].id));
+      expect(versions).toContainEqual(
+        visibleRecordLists[0].find(({ id }) => id === versions[0].id),
+      );
     }
   }
 });

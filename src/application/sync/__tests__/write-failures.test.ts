@@ -6,7 +6,12 @@ import { createPhone, getCook, readRecords, syncPhones, truncateBytes } from './
 function buildRecords() {
   const cook = buildCook({ photoIds: [createTestId()] });
   const grills = [buildGrill({ id: createTestId() })];
-  return { grills, cooks: [cook], recipes: [buildRecipe()], entries: [buildEntry({ cookId: cook.id })] };
+  return {
+    grills,
+    cooks: [cook],
+    recipes: [buildRecipe()],
+    entries: [buildEntry({ cookId: cook.id })],
+  };
 }
 
 const localRecords = buildRecords();

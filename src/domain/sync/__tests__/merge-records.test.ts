@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { buildCook, buildEntry, buildOwnerPhotos, buildRecordSet, createTestId } from '@test/builders';
+import {
+  buildCook,
+  buildEntry,
+  buildOwnerPhotos,
+  buildRecordSet,
+  createTestId,
+} from '@test/builders';
 
 import { mergeRecords } from '../merge-records';
 
@@ -57,7 +63,9 @@ test('the winning version does not depend on the order of arrival', () => {
       updatedAt: fc.constantFrom(EARLIER, LATER),
       deleted: fc.boolean(),
     })
-    .map((fields) => (fields.deleted ? buildTombstone(cook.id, fields.updatedAt) : { ...cook, ...fields }));
+    .map((fields) =>
+      fields.deleted ? buildTombstone(cook.id, fields.updatedAt) : { ...cook, ...fields },
+    );
 
   fc.assert(
     fc.property(fc.array(versionArbitrary), (versions) => {

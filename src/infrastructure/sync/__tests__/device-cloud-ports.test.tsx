@@ -49,7 +49,9 @@ test('a push writes one snapshot through the native module', async () => {
   await cloudSync.pushRecords(buildRecordSet({ cooks: [buildCook()] }), cursor);
 
   const parameters = [expect.stringMatching(/^snapshot_v1_/), expect.stringContaining('brisket')];
-  expect(nativeModule.writeText.mock.calls).toEqual([isIos ? parameters : [FOLDER.uri, ...parameters]]);
+  expect(nativeModule.writeText.mock.calls).toEqual([
+    isIos ? parameters : [FOLDER.uri, ...parameters],
+  ]);
 });
 
 test.each([
