@@ -1,3 +1,18 @@
+/** Returns the content that a widget with `timeline` shows at `date`. */
+export function getContentAt(timeline, date) {
+  return timeline.findLast(({ startTime }) => startTime <= new Date(date).getTime()).content;
+}
+
 export function createFakeWidgetPublisher() {
-  return {};
+  const publisher = {
+    snapshots: [],
+    isFailing: false,
+    async publishSnapshot(snapshot) {
+      if (publisher.isFailing) throw new Error('Cannot publish snapshot');
+      publisher.snapshots.push(snapshot);
+    },
+    getNowCooking: () => publisher.snapshots.at(-1)?.nowCooking[0].content,
+    getGrillStats: () => publisher.snapshots.at(-1)?.grillStats[0].content,
+  };
+  return publisher;
 }
