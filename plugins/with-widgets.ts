@@ -8,14 +8,18 @@ type PluginOptions = Required<ReturnType<typeof expoWidgets>[1]>;
 
 /** The name that expo-widgets gives to the extension's target, group and directory. */
 const TARGET_NAME = 'ExpoWidgetsTarget';
-const LAYOUT_DIRECTORY = './src/infrastructure/widgets/layouts';
 const RESOURCE_DIRECTORY = 'modules/emberlog-widgets/extension';
 const RESOURCE_NAMES = ['Assets.xcassets', 'PrivacyInfo.xcprivacy'];
 
 /** 96 pixels, or 32 points. The Dynamic Island draws a larger image as a grey box. */
 const MARK_IMAGE_PATH = 'assets/icons/notification.png';
 
-/** Each `name` matches the `createWidget` call in its `initialLayout`. */
+/**
+ * Each `name` matches a `createWidget` call in `src/infrastructure/widgets/layouts`.
+ * `initialLayout` is unset because it fails the Xcode build with the locked Metro version:
+ * expo-widgets' `build-layout-registry.mjs` stubs out Metro's module system ("__d is not defined").
+ * A widget is therefore blank until the app's first launch.
+ */
 const WIDGETS: PluginOptions['widgets'] = [
   {
     name: 'NowCooking',
@@ -23,7 +27,6 @@ const WIDGETS: PluginOptions['widgets'] = [
     description: 'The timer and temperatures of your cook, or the next one planned.',
     ios: {
       supportedFamilies: ['systemSmall', 'systemMedium'],
-      initialLayout: `${LAYOUT_DIRECTORY}/now-cooking-widget.tsx`,
     },
   },
   {
@@ -32,7 +35,6 @@ const WIDGETS: PluginOptions['widgets'] = [
     description: 'Keep an eye on your cook without unlocking.',
     ios: {
       supportedFamilies: ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'],
-      initialLayout: `${LAYOUT_DIRECTORY}/lock-screen-widget.tsx`,
     },
   },
   {
@@ -41,7 +43,6 @@ const WIDGETS: PluginOptions['widgets'] = [
     description: 'Your cooks and time on the grill this month.',
     ios: {
       supportedFamilies: ['systemSmall', 'systemMedium'],
-      initialLayout: `${LAYOUT_DIRECTORY}/grill-stats-widget.tsx`,
     },
   },
 ];

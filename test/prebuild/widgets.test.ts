@@ -55,21 +55,24 @@ test('the app supports Live Activities', () => {
 });
 
 describe.each([
-  ['NowCooking', '.systemSmall, .systemMedium'],
-  ['LockScreenCooking', '.accessoryCircular, .accessoryRectangular, .accessoryInline'],
-  ['GrillStats', '.systemSmall, .systemMedium'],
-])('%s', (widgetName, families) => {
+  ['NowCooking', 'now-cooking-widget', '.systemSmall, .systemMedium'],
+  [
+    'LockScreenCooking',
+    'lock-screen-widget',
+    '.accessoryCircular, .accessoryRectangular, .accessoryInline',
+  ],
+  ['GrillStats', 'grill-stats-widget', '.systemSmall, .systemMedium'],
+])('%s', (widgetName, layoutName, families) => {
   test(`supports ${families}`, () => {
     expect(projects.readText(`${TARGET_DIRECTORY}/${widgetName}.swift`)).toContain(
       `.supportedFamilies([${families}])`,
     );
   });
 
-  test('has an initial layout that registers the same name', () => {
-    const registry = projects.readText(`${TARGET_DIRECTORY}/ExpoWidgetsLayoutRegistry.config.json`);
-    const { initialLayout } = JSON.parse(registry).widgets.find(({ name }) => name === widgetName);
+  test('has a layout that registers the same name', () => {
+    const layoutSource = projects.readText(`src/infrastructure/widgets/layouts/${layoutName}.tsx`);
 
-    expect(projects.readText(initialLayout)).toContain(`('${widgetName}', renderLayout)`);
+    expect(layoutSource).toContain(`('${widgetName}', renderLayout)`);
   });
 });
 
@@ -79,6 +82,14 @@ test.each(['Assets.xcassets', 'PrivacyInfo.xcprivacy'])('the extension bundles %
 
   expect(resources).toContain(`${fileName} in Resources`);
   expect(existsSync(projects.getPath(`${TARGET_DIRECTORY}/${fileName}`))).toBe(true);
+});
+
+test("the Xcode build phase's layout registry script succeeds", () => {
+  const scriptPath = require.resolve('expo-widgets/scripts/build-layout-registry.mjs');
+
+  execFileSync(process.execPath, [scriptPath, projects.getPath('.'), 'ios', 'registry.json']);
+
+  expect(JSON.parse(projects.readText('registry.json'))).toHaveProperty('widgets');
 });
 
 test('the mark fits the 36 points of the minimal Dynamic Island at scale 3', async () => {
