@@ -47,7 +47,7 @@ export interface WidgetLocalization {
     formatTotalDuration: (minutes: number) => string;
     formatMonthName: (date: Date) => string;
     // Neither may be relative to today, because the text is shown on later days too.
-    formatShortDate: (instant: string) => string;
+    formatDay: (instant: string) => string;
     formatDateTime: (instant: string) => string;
   };
 }
@@ -102,7 +102,7 @@ function buildPlannedContent(
     label: texts.nextCook,
     title: cook.title,
     plannedTime: Date.parse(plannedAt),
-    day: formatters.formatShortDate(plannedAt),
+    day: formatters.formatDay(plannedAt),
     detail: formatters.formatDateTime(plannedAt),
     grillName: grill?.name ?? '',
   };
