@@ -56,7 +56,7 @@ async function cancelOrphanedTimers({ logbook, reminders }: SchedulerContext): P
  */
 export function startNotificationScheduler(
   context: SchedulerContext,
-  texts: NotificationTexts,
+  createTexts: () => NotificationTexts,
 ): () => void {
   const { services, logbook, settings, reminders } = context;
   const reconciler = createNotificationReconciler(services.notifier, services.clock);
@@ -73,7 +73,7 @@ export function startNotificationScheduler(
     }
     appliedInput = input;
     await reconciler.reconcileNotifications({
-      plan: planNotifications(input, texts, services.clock.getNow()),
+      plan: planNotifications(input, createTexts(), services.clock.getNow()),
       openCookIds: new Set(input.openCooks.map(({ id }) => id)),
       canSchedule: input.canSchedule,
     });

@@ -15,6 +15,8 @@ const TIMERS_KEY = 'cook-timers';
 export interface ReminderState {
   /** `null` until the system has answered. */
   permission: NotificationPermission | null;
+  /** Whether the permission is known to be missing while no prompt is showing. */
+  isBlocked: boolean;
   needsExactAlarmPermission: boolean;
   timers: readonly CookTimer[];
   /** Whether the latest attempt to schedule notifications failed. */
@@ -55,6 +57,7 @@ export function createReminderStore({ services }: ApplicationCore): ReminderStor
 
     return {
       permission: null,
+      isBlocked: false,
       needsExactAlarmPermission: false,
       timers: [],
       hasSchedulingFailed: false,
@@ -65,12 +68,14 @@ export function createReminderStore({ services }: ApplicationCore): ReminderStor
           notifier.needsExactAlarmPermission(),
           enqueueTask(loadTimers),
         ]);
-        set({ permission, needsExactAlarmPermission });
+        set({ permission, isBlocked: permission !== 'granted', needsExactAlarmPermission });
       },
 
       async requestPermission() {
+        if (get().permission === 'undetermined') set({ isBlocked: false });
         // A failed request leads to the same remedy as a refusal: the system settings.
-        set({ permission: await notifier.requestPermission().catch(() => 'denied' as const) });
+        const permission = await notifier.requestPermission().catch(() => 'denied' as const);
+        set({ permission, isBlocked: permission !== 'granted' });
       },
 
       startTimer: (cookId, minutes) =>

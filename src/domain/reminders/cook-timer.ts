@@ -9,10 +9,3 @@ export const TIMER_RANGE_MINUTES = { min: 1, max: 1440 };
 export const cookTimerSchema = z.object({ cookId: idSchema, fireAt: instantSchema });
 
 export type CookTimer = z.infer<typeof cookTimerSchema>;
-
-/** Returns `null` unless `text` is a whole number within `TIMER_RANGE_MINUTES`. */
-export function parseTimerMinutes(text: string): number | null {
-  if (!/^\d+$/.test(text.trim())) return null;
-  const minutes = Number(text);
-  return minutes >= TIMER_RANGE_MINUTES.min && minutes <= TIMER_RANGE_MINUTES.max ? minutes : null;
-}

@@ -14,7 +14,7 @@ const flushPromises = () => new Promise((resolve) => setImmediate(resolve));
 
 async function launchScheduler(services) {
   const application = await launchApplication(services);
-  const stopScheduler = startNotificationScheduler(application, FAKE_NOTIFICATION_TEXTS);
+  const stopScheduler = startNotificationScheduler(application, () => FAKE_NOTIFICATION_TEXTS);
   await flushPromises();
   const { notifier, clock } = services;
   return {
