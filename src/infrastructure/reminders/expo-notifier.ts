@@ -43,11 +43,13 @@ const payloadSchema = z.object({
 
 function toPermission({
   status,
+  granted,
   canAskAgain,
 }: NotificationPermissionsStatus): NotificationPermission {
   if (status === PermissionStatus.GRANTED) return 'granted';
-  // Android 13 and later report `denied` before the first request.
-  return canAskAgain ? 'undetermined' : 'denied';
+  // Android 13 and later report `denied` before the first request. They also report it together
+  // with `granted` when the app's notifications are switched off, which no prompt can change.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 async function getPendingNotifications(): Promise<PendingNotification[]> {

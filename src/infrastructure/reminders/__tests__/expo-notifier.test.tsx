@@ -45,6 +45,7 @@ test.each([
   [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ status: 'denied', canAskAgain: false }, 'denied'],
+  [{ status: 'denied', canAskAgain: true, granted: true }, 'denied'],
 ])('getPermission reads %j as %s', async (response, expectedPermission) => {
   Notifications.getPermissionsAsync.mockResolvedValue(response);
 

@@ -1,3 +1,24 @@
-export function RemindMe(_props: { cookId: string }): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { Column } from '@presentation/components/layout/stacks';
+import { SectionHeader } from '@presentation/components/text/section-header';
+import { texts } from '@presentation/i18n';
+
+import { TimerCountdown } from './timer-countdown';
+import { TimerPresets } from './timer-presets';
+import { useReminders } from './use-reminders';
+
+/** Sets, shows and cancels the timer of a cook in progress. */
+export function RemindMe({ cookId }: { cookId: string }): ReactElement {
+  const timer = useReminders(({ timers }) => timers.find((item) => item.cookId === cookId));
+  return (
+    <Column>
+      <SectionHeader title={texts.reminders.timer.title} />
+      {timer === undefined ? (
+        <TimerPresets cookId={cookId} />
+      ) : (
+        <TimerCountdown key={timer.fireAt} timer={timer} />
+      )}
+    </Column>
+  );
 }

@@ -1,1 +1,28 @@
-export const launcher = {};
+export const launcher = {
+  quickActions: {
+    currentCook: 'Now cooking',
+    newCook: 'New cook',
+    newRecipe: 'New recipe',
+    stats: 'Stats',
+  },
+  leaveSheet: {
+    title: 'Leave this for now?',
+    message: "Anything you typed in the open panel won't be saved.",
+    confirm: 'Leave',
+    cancel: 'Stay here',
+  },
+  appIcon: 'App icon',
+  iconNames: {
+    ember: 'Ember',
+    charcoal: 'Charcoal',
+    smoke: 'Smoke',
+    sage: 'Sage',
+    sunset: 'Sunset',
+    paper: 'Paper',
+    midnight: 'Midnight',
+    pride: 'Pride',
+    italy: 'Italy',
+    usa: 'USA',
+  },
+  iconChangeFailed: "Couldn't change the icon. Try again.",
+};
