@@ -10,6 +10,7 @@ type FormatDate = (instant: Date | string) => string;
 /** Formats values in the phone's locale and the user's unit. The examples are en-US. */
 export interface Formatters {
   decimalSeparator: DecimalSeparator;
+  timeZone: string | null;
   temperatureUnit: TemperatureUnit;
   /** "°F" */
   temperatureSymbol: string;
@@ -69,6 +70,7 @@ export function createFormatters(locale: Locale, temperatureUnit: TemperatureUni
 
   return {
     decimalSeparator,
+    timeZone: locale.timeZone,
     temperatureUnit,
     temperatureSymbol,
     weightUnit,

@@ -1,0 +1,74 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { Cook } from '@domain/cooks/cook';
+import { Icon } from '@presentation/components/art/icon';
+import { Pressable } from '@presentation/components/controls/pressable';
+import { CookCard } from '@presentation/components/cooks/cook-card';
+import { useCookActions } from '@presentation/components/cooks/use-cook-actions';
+import { Text } from '@presentation/components/text/text';
+import { texts } from '@presentation/i18n';
+import { RADII, SPACING } from '@presentation/theme/metrics';
+import { createStylesHook } from '@presentation/theme/use-theme';
+
+/** The card of a planned or in-progress cook: swiping left shows "Complete". */
+export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
+  const styles = useStyles();
+  const { completeCookNow } = useCookActions();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function completeCook(): void {
+    swipeableRef.current?.close();
+    void completeCookNow(cook);
+  }
+
+  function renderAction(): ReactElement {
+    return (
+      <View aria-hidden={!isRevealed} style={styles.actionFrame}>
+        <View style={styles.actionFill} />
+        <Pressable
+          role="button"
+          label={texts.cooks.complete}
+          tabIndex={isRevealed ? 0 : -1}
+          onPress={completeCook}
+          style={styles.action}
+        >
+          <Icon name="checkmark-circle" size={26} color="successTint" />
+          <Text variant="label" color="successTint" maxScale={1.2}>
+            {texts.cooks.complete}
+          </Text>
+        </Pressable>
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      testID={`swipe-${cook.id}`}
+      overshootRight={false}
+      rightThreshold={40}
+      renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      containerStyle={styles.container}
+    >
+      <CookCard cook={cook} onComplete={completeCook} />
+    </Swipeable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { borderRadius: RADII.card },
+  actionFrame: { width: 104 },
+  // Reaches under the card's rounded corners.
+  actionFill: {
+    position: 'absolute',
+    inset: 0,
+    left: -RADII.card,
+    backgroundColor: colors.success,
+  },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+}));
