@@ -1,0 +1,17 @@
+import type { SimilarityCriteria } from '@domain/planning/similar-cooks';
+import { texts } from '@presentation/i18n';
+import { formatTotalDuration } from '@presentation/i18n/format-duration';
+
+import { useSimilarCooks } from './use-similar-cooks';
+
+/** Returns "Your 3 similar cooks took 9 h to 10 h 30 min", or `null` when there are none. */
+export function useSimilarCooksText(cook: SimilarityCriteria): string | null {
+  const summary = useSimilarCooks(cook);
+  if (summary === null) return null;
+
+  const { took, range, scaled } = texts.cookForm.similarCooks;
+  const minText = formatTotalDuration(summary.minMinutes);
+  const maxText = formatTotalDuration(summary.maxMinutes);
+  const text = took(summary.cookCount, minText === maxText ? minText : range(minText, maxText));
+  return summary.isScaled ? scaled(text) : text;
+}
