@@ -61,7 +61,7 @@ export function getLastSharedZip({ backupArchive, fileSharer }) {
 }
 
 /** Reads every stored record, in an order that does not depend on the order of writes. */
-export async function readStoredRecords({ logbookRepository }) {
+export async function readAllVersions({ logbookRepository }) {
   const lists = Object.entries(await logbookRepository.loadAllRecords());
   return Object.fromEntries(
     lists.map(([type, list]) => [

@@ -1,6 +1,5 @@
 import type { BackupArchive } from '@domain/backup/backup-archive';
-import { getDocumentAsync } from 'expo-document-picker';
-
+import { chooseFiles } from './choose-files';
 import { createMemoryZipReader, createMemoryZipWriter } from './memory-zip';
 
 export function createPreviewBackupArchive(): BackupArchive {
@@ -16,8 +15,7 @@ export function createPreviewBackupArchive(): BackupArchive {
     createWriter: () => createMemoryZipWriter(storeZip),
 
     async pickArchive() {
-      const { assets } = await getDocumentAsync({ type: 'application/zip', base64: false });
-      const file = assets?.[0]?.file;
+      const [file] = await chooseFiles('.zip', false);
       if (file === undefined) return null;
       return createMemoryZipReader(new Uint8Array(await file.arrayBuffer()));
     },

@@ -2,14 +2,20 @@ import type { ProgressListener } from '@domain/backup/backup-archive';
 import { BackupError, type BackupProblem } from '@domain/backup/backup-problem';
 import { createFailure, createSuccess, type Result } from '@domain/result';
 
+export interface BackupTask {
+  onProgress: ProgressListener;
+  /** Stops the task at its next step, until it starts to write records. */
+  signal?: AbortSignal;
+}
+
 export type BackupResult<Value> = Result<Value, BackupProblem>;
 
-/** Resolves to the value of `task` or to its problem. Any other error is a failed write. */
+/** Resolves to the value of `run` or to its problem. Any other error is a failed write. */
 export async function runBackupTask<Value>(
-  task: () => Promise<Value>,
+  run: () => Promise<Value>,
 ): Promise<BackupResult<Value>> {
   try {
-    return createSuccess(await task());
+    return createSuccess(await run());
   } catch (error) {
     return createFailure(error instanceof BackupError ? error.problem : { code: 'write_failed' });
   }
@@ -22,11 +28,11 @@ export function rethrowAs(problem: BackupProblem): () => never {
   };
 }
 
-/** Maps the progress of one step to the range from `start` to `end` of the whole task. */
-export function scaleProgress(
-  onProgress: ProgressListener,
-  start: number,
-  end: number,
-): ProgressListener {
-  return (fraction) => onProgress(start + fraction * (end - start));
+/** Maps the progress of one step to the range from `start` to `end` of `task`. */
+export function createSubtask(task: BackupTask, start: number, end: number): BackupTask {
+  return { ...task, onProgress: (fraction) => task.onProgress(start + fraction * (end - start)) };
+}
+
+export function assertNotCancelled({ signal }: BackupTask): void {
+  if (signal?.aborted) throw new BackupError({ code: 'cancelled' });
 }

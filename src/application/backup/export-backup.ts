@@ -1,6 +1,6 @@
 import type { ApplicationCore } from '@application/application-core';
 import { DATA_FILE_NAME } from '@domain/backup/archive-layout';
-import type { ArchiveWriter, ProgressListener } from '@domain/backup/backup-archive';
+import type { ArchiveWriter } from '@domain/backup/backup-archive';
 import { encodeBackupData } from '@domain/backup/backup-data';
 import { assertWithinLimit, BACKUP_LIMITS } from '@domain/backup/backup-limits';
 import { indexById } from '@domain/backup/import-plan';
@@ -10,9 +10,17 @@ import type { PhotoStore } from '@domain/photos/photo-store';
 import { getListedPhotoIds } from '@domain/sync/merge-records';
 import type { SharedFile } from '@domain/system/system-ports';
 
-import { type BackupResult, rethrowAs, runBackupTask, scaleProgress } from './backup-task';
+import {
+  type BackupResult,
+  rethrowAs,
+  runBackupTask,
+  assertNotCancelled,
+  type BackupTask,
+  createSubtask,
+} from './backup-task';
 
-export interface ExportReport {
+interface ExportedBackup {
+  file: SharedFile;
   /** Photos that cooks and recipes list, and whose file this phone does not have. */
   missingPhotoCount: number;
 }
@@ -28,11 +36,12 @@ async function addPhotos(
   writer: ArchiveWriter,
   photoStore: PhotoStore,
   photos: Photo[],
-  onProgress: ProgressListener,
+  task: BackupTask,
 ): Promise<{ addedPhotos: Photo[]; byteCount: number }> {
   const addedPhotos: Photo[] = [];
   let byteCount = 0;
   for (const [index, photo] of photos.entries()) {
+    assertNotCancelled(task);
     const bytes = await photoStore.readPhotoBytes(photo.id).catch(() => null);
     if (bytes !== null && bytes.length > 0 && bytes.length <= BACKUP_LIMITS.photoByteCount) {
       byteCount += bytes.length;
@@ -40,15 +49,15 @@ async function addPhotos(
       await writer.addFile(getPhotoPath(photo.id), bytes);
       addedPhotos.push(photo);
     }
-    onProgress((index + 1) / photos.length);
+    task.onProgress((index + 1) / photos.length);
   }
   return { addedPhotos, byteCount };
 }
 
 async function writeBackup(
   { logbook, services, settings }: ApplicationCore,
-  onProgress: ProgressListener,
-): Promise<ExportReport & { file: SharedFile }> {
+  task: BackupTask,
+): Promise<ExportedBackup> {
   const { records: storedRecords } = await logbook
     .getState()
     .readAllRecords()
@@ -60,7 +69,7 @@ async function writeBackup(
   // Import's own checks, so that no export is written that import would refuse.
   const records = await parseRecordLists(
     { ...storedRecords, photos },
-    scaleProgress(onProgress, 0, 0.2),
+    createSubtask(task, 0, 0.2).onProgress,
   );
 
   const writer = services.backupArchive.createWriter();
@@ -69,7 +78,7 @@ async function writeBackup(
       writer,
       services.photoStore,
       records.photos,
-      scaleProgress(onProgress, 0.2, 0.7),
+      createSubtask(task, 0.2, 0.7),
     );
     const now = services.clock.getNow();
     const data = encodeBackupData({ ...records, photos: addedPhotos }, settings.getState(), now);
@@ -78,7 +87,8 @@ async function writeBackup(
     await writer.addFile(DATA_FILE_NAME, data);
 
     const fileName = getBackupFileName(now);
-    const uri = await writer.writeZip(fileName, scaleProgress(onProgress, 0.7, 1));
+    const uri = await writer.writeZip(fileName, createSubtask(task, 0.7, 1).onProgress);
+    assertNotCancelled(task);
     return {
       file: { uri, fileName, mimeType: 'application/zip' },
       missingPhotoCount: listedPhotoIds.size - addedPhotos.length,
@@ -88,14 +98,19 @@ async function writeBackup(
   }
 }
 
-/** Writes the whole logbook as a dated zip and opens the share sheet. */
+/** Writes the whole logbook as a dated zip. */
 export function exportBackup(
   core: ApplicationCore,
-  onProgress: ProgressListener,
-): Promise<BackupResult<ExportReport>> {
-  return runBackupTask(async () => {
-    const { file, missingPhotoCount } = await writeBackup(core, onProgress);
-    await core.services.fileSharer.shareFile(file).catch(rethrowAs({ code: 'share_failed' }));
-    return { missingPhotoCount };
-  });
+  task: BackupTask,
+): Promise<BackupResult<ExportedBackup>> {
+  return runBackupTask(() => writeBackup(core, task));
+}
+
+export function shareBackup(
+  { services }: ApplicationCore,
+  { file }: ExportedBackup,
+): Promise<BackupResult<void>> {
+  return runBackupTask(() =>
+    services.fileSharer.shareFile(file).catch(rethrowAs({ code: 'share_failed' })),
+  );
 }

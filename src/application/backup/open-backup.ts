@@ -4,12 +4,7 @@ import {
   readArchiveLayout,
   sumByteCounts,
 } from '@domain/backup/archive-layout';
-import type {
-  ArchiveFile,
-  ArchiveReader,
-  BackupArchive,
-  ProgressListener,
-} from '@domain/backup/backup-archive';
+import type { ArchiveFile, ArchiveReader, BackupArchive } from '@domain/backup/backup-archive';
 import { type BackupData, decodeBackupData } from '@domain/backup/backup-data';
 import { assertWithinLimit } from '@domain/backup/backup-limits';
 import { BackupError } from '@domain/backup/backup-problem';
@@ -18,7 +13,7 @@ import { findRecordName } from '@domain/backup/parse-record-lists';
 import { getPhotoPath } from '@domain/photos/photo';
 import type { RecordSet } from '@domain/records/record-set';
 
-import { rethrowAs, scaleProgress } from './backup-task';
+import { rethrowAs, assertNotCancelled, type BackupTask, createSubtask } from './backup-task';
 
 /** A backup that passed every check, with its photos extracted. */
 export interface OpenBackup extends BackupData {
@@ -49,7 +44,7 @@ function findPhotoFiles(layout: ArchiveLayout, records: RecordSet): Map<string, 
 export async function openBackup(
   archive: BackupArchive,
   reader: ArchiveReader,
-  onProgress: ProgressListener,
+  task: BackupTask,
 ): Promise<OpenBackup> {
   assertWithinLimit('totalByteCount', reader.byteCount);
   assertAvailableSpace(archive, reader.byteCount);
@@ -59,18 +54,19 @@ export async function openBackup(
   assertAvailableSpace(archive, sumByteCounts(files));
 
   const dataBytes = await reader
-    .extractPaths([layout.dataFile.path], scaleProgress(onProgress, 0, 0.1))
+    .extractPaths([layout.dataFile.path], createSubtask(task, 0, 0.1).onProgress)
     .then(() => reader.readFile(layout.dataFile))
     .catch(rethrowAs({ code: 'damaged_zip' }));
-  const data = await decodeBackupData(dataBytes, scaleProgress(onProgress, 0.1, 0.5));
+  const data = await decodeBackupData(dataBytes, createSubtask(task, 0.1, 0.5).onProgress);
   const records = removeOlderVersions(data.records);
+  assertNotCancelled(task);
 
   const photoFilesById = findPhotoFiles(layout, records);
   // By directory, because the zip library compares each file with each path that it is given.
   const directoryPaths = new Set([...photoFilesById.values()].map(getDirectoryPath));
   if (directoryPaths.size > 0) {
     await reader
-      .extractPaths([...directoryPaths], scaleProgress(onProgress, 0.5, 1))
+      .extractPaths([...directoryPaths], createSubtask(task, 0.5, 1).onProgress)
       .catch(rethrowAs({ code: 'damaged_zip' }));
   }
   return { records, unit: data.unit, reader, photoFilesById };

@@ -16,6 +16,7 @@ export interface InvalidRecord {
 }
 
 type PlainProblemCode =
+  | 'cancelled'
   | 'not_zip'
   | 'encrypted'
   | 'unsafe_path'

@@ -17,6 +17,8 @@ export interface ChangeCounts {
 
 export type ImportReport = Record<RecordType, ChangeCounts>;
 
+export const REPORT_ORDER: RecordType[] = ['cooks', 'grills', 'recipes', 'photos', 'entries'];
+
 function countChanges(
   localVersions: RecordVersion[],
   incomingVersions: RecordVersion[],
@@ -68,4 +70,21 @@ export function createImportReport(
 
 export function sumCounts(report: ImportReport, countName: keyof ChangeCounts): number {
   return Object.values(report).reduce((sum, counts) => sum + counts[countName], 0);
+}
+
+/** Returns each record type whose `countName` is not zero, with that count. */
+export function listCounts(
+  report: ImportReport,
+  countName: keyof ChangeCounts,
+): [RecordType, number][] {
+  return REPORT_ORDER.filter((type) => report[type][countName] > 0).map((type) => [
+    type,
+    report[type][countName],
+  ]);
+}
+
+export function hasChanges(report: ImportReport): boolean {
+  return Object.values(report).some(
+    (counts) => counts.addedCount + counts.updatedCount + counts.deletedCount > 0,
+  );
 }

@@ -1,17 +1,16 @@
-import { getLastSharedZip } from '@test/backup-files';
-
 import { exportBackup } from '../export-backup';
-import { importBackup } from '../import-backup';
+import { importBackup, pickBackup } from '../import-backup';
 
-export function ignoreProgress() {}
+export const SILENT_TASK = { onProgress: () => undefined };
 
 export async function exportZip(application) {
-  const result = await exportBackup(application, ignoreProgress);
+  const result = await exportBackup(application, SILENT_TASK);
   if (!result.ok) throw new Error(`exportBackup failed with code ${result.error.code}`);
-  return getLastSharedZip(application.services);
+  return application.services.backupArchive.zipsByUri.get(result.value.file.uri);
 }
 
-export function importZip(application, zipBytes, onProgress = ignoreProgress) {
+export async function importZip(application, zipBytes, task = SILENT_TASK) {
   application.services.backupArchive.pickedBytes = zipBytes;
-  return importBackup(application, onProgress);
+  const { value: reader } = await pickBackup(application);
+  return importBackup(application, reader, task);
 }

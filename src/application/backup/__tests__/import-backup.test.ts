@@ -6,19 +6,19 @@ import {
   buildBackupFiles,
   buildBackupRecords,
   buildBackupZip,
-  readStoredRecords,
+  readAllVersions,
 } from '@test/backup-files';
 import { buildCook, buildGrill, createTestId, getInstantFromNow } from '@test/builders';
 import { createPhotoBytes } from '@test/fakes/photo-fakes';
 import { createTestApplication, createTestServices, launchApplication } from '@test/test-services';
 
-import { exportZip, importZip } from './backup-helpers';
+import { exportZip, importZip, SILENT_TASK } from './backup-helpers';
 
 const records = buildBackupRecords();
 const [cook] = records.cooks;
 
 async function expectSameLogbook(services, expectedServices) {
-  expect(await readStoredRecords(services)).toEqual(await readStoredRecords(expectedServices));
+  expect(await readAllVersions(services)).toEqual(await readAllVersions(expectedServices));
   expect(services.photoStore.files).toEqual(expectedServices.photoStore.files);
 }
 
@@ -54,7 +54,7 @@ test('an old backup imported twice duplicates and removes nothing', async () => 
   await importZip(application, zipBytes);
   await importZip(application, zipBytes);
 
-  const { cooks } = await readStoredRecords(application.services);
+  const { cooks } = await readAllVersions(application.services);
   expect(cooks.map(({ title }) => title).sort()).toEqual(['Ribs', 'Texas brisket']);
 });
 
@@ -135,7 +135,7 @@ test('the localUri in a file is replaced', async () => {
 
   await importZip(application, buildBackupZip({ ...records, photos }));
 
-  expect((await readStoredRecords(application.services)).photos).toEqual(
+  expect((await readAllVersions(application.services)).photos).toEqual(
     expect.arrayContaining(records.photos),
   );
 });
@@ -151,16 +151,25 @@ test.each([
   expect(application.settings.getState().unit).toBe(expectedUnit);
 });
 
-test('a cancelled picker succeeds with null', async () => {
-  expect(await importZip(await createTestApplication(), null)).toEqual({ ok: true, value: null });
+test('an import that is cancelled while it stores photos leaves nothing', async () => {
+  const application = await createTestApplication();
+  const controller = new AbortController();
+  application.services.photoStore.subscribeToWrites(() => controller.abort());
+
+  await importZip(application, buildBackupZip(records), {
+    ...SILENT_TASK,
+    signal: controller.signal,
+  });
+
+  await expectSameLogbook(application.services, await createTestServices());
 });
 
 test('progress rises from 0 to 1', async () => {
   const fractions = [];
 
-  await importZip(await createTestApplication(), buildBackupZip(records), (fraction) =>
-    fractions.push(fraction),
-  );
+  await importZip(await createTestApplication(), buildBackupZip(records), {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([...fractions].sort((first, second) => first - second));
   expect([fractions[0], fractions.at(-1)]).toEqual([0, 1]);

@@ -1,11 +1,11 @@
 import { deleteCook, updateCook } from '@application/cooks/cook-operations';
 import { mergeRecords } from '@domain/sync/merge-records';
-import { buildBackupRecords, buildBackupZip, readStoredRecords } from '@test/backup-files';
+import { buildBackupRecords, buildBackupZip, readAllVersions } from '@test/backup-files';
 import { getInstantFromNow } from '@test/builders';
 import { createPhotoBytes } from '@test/fakes/photo-fakes';
 import { createTestApplication } from '@test/test-services';
 
-import { ignoreProgress, importZip } from './backup-helpers';
+import { SILENT_TASK, importZip } from './backup-helpers';
 
 const records = buildBackupRecords();
 const zipBytes = buildBackupZip(records);
@@ -21,8 +21,8 @@ async function importAfterDeletion() {
 async function restoreInto(localRecords) {
   const application = await createTestApplication({ records: localRecords });
   const { value } = await importZip(application, zipBytes);
-  await value.restoreOffer.restoreRecords(ignoreProgress);
-  return readStoredRecords(application.services);
+  await value.restoreOffer.restoreRecords(SILENT_TASK);
+  return readAllVersions(application.services);
 }
 
 test('a cook that was deleted later stays deleted and is counted as restorable', async () => {
@@ -48,9 +48,9 @@ test('nothing is offered when no record was deleted later', async () => {
 test('restoreRecords brings back the cook with its photos', async () => {
   const { application, restoreOffer } = await importAfterDeletion();
 
-  await restoreOffer.restoreRecords(ignoreProgress);
+  await restoreOffer.restoreRecords(SILENT_TASK);
 
-  const { cooks, photos } = await readStoredRecords(application.services);
+  const { cooks, photos } = await readAllVersions(application.services);
   expect(cooks).toEqual([{ ...cook, updatedAt: expect.any(String) }]);
   expect(photos).toEqual(expect.arrayContaining(records.photos));
   for (const photoId of cook.photoIds) {
@@ -97,7 +97,7 @@ test('restoreRecords keeps a later edit of another record', async () => {
 test.each(['restoreRecords', 'decline'])('%s removes the temporary files', async (methodName) => {
   const { application, restoreOffer } = await importAfterDeletion();
 
-  await restoreOffer[methodName](ignoreProgress);
+  await restoreOffer[methodName](SILENT_TASK);
 
   expect(application.services.backupArchive.openHandles.size).toBe(0);
 });
