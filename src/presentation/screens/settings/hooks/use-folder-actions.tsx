@@ -42,7 +42,7 @@ export function useFolderActions(): FolderActions {
       renderContent: (closeSheet) => (
         <>
           <Button
-            variant="secondary"
+            variant="outline"
             label={folderTexts.change}
             onPress={() => closeSheet('change')}
           />
