@@ -1,7 +1,7 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import { buildCook, buildGrill } from '@test/builders';
-import { chooseRadio, openTab, renderApp } from '@test/render-app';
+import { chooseRadio, openTab, pressButton, renderApp } from '@test/render-app';
 
 const currentCook = buildCook({ status: 'in_progress', title: 'Pulled pork', targetTempC: 95 });
 const plannedCook = buildCook({ status: 'planned', title: 'Beer-can chicken' });
@@ -16,6 +16,21 @@ describe('9. Widget', () => {
         title: 'Pulled pork',
         timerStartTime: Date.parse(currentCook.startAt),
         detail: 'Target 203 °F',
+      }),
+    );
+  });
+
+  test('after completion it shows the next planned cook', async () => {
+    const { widgetPublisher, linkSource } = await renderApp({ records });
+    await waitFor(() => expect(widgetPublisher.getNowCooking()).toBeDefined());
+
+    await act(async () => linkSource.openUrl(widgetPublisher.getNowCooking().url));
+    await pressButton('Complete');
+
+    await waitFor(() =>
+      expect(widgetPublisher.getNowCooking()).toMatchObject({
+        state: 'planned',
+        title: 'Beer-can chicken',
       }),
     );
   });

@@ -12,7 +12,6 @@ export function createFakeWidgetPublisher() {
       publisher.snapshots.push(snapshot);
     },
     getNowCooking: () => publisher.snapshots.at(-1)?.nowCooking[0].content,
-    getGrillStats: () => publisher.snapshots.at(-1)?.grillStats[0].content,
   };
   return publisher;
 }

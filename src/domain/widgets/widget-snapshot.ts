@@ -10,7 +10,7 @@ export interface WidgetSnapshot {
 /** Ascending by `startTime`. The first entry is the current one, and its `startTime` is 0. */
 export type WidgetTimeline<Content> = [WidgetEntry<Content>, ...WidgetEntry<Content>[]];
 
-export interface WidgetEntry<Content> {
+interface WidgetEntry<Content> {
   /** The epoch milliseconds at which `content` replaces that of the previous entry. */
   startTime: number;
   content: Content;
