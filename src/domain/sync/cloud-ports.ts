@@ -5,7 +5,7 @@ import type { SyncProblem } from './sync-error';
 /** Opaque JSON text that says which snapshots this phone has merged and written. */
 export type SyncCursor = string;
 
-export type CloudStatus =
+type CloudStatus =
   { state: 'available'; isUploading: boolean } | { state: 'unavailable'; reason: SyncProblem };
 
 export interface PullResult {
@@ -70,7 +70,7 @@ export interface SyncFolder {
   name: string;
 }
 
-export interface FolderAccess {
+interface FolderAccess {
   /** Opens the system picker. Resolves to `null` when the user cancels. */
   pickFolder: () => Promise<SyncFolder | null>;
   createDestination: (folder: SyncFolder) => SyncDestination;

@@ -1,16 +1,16 @@
-import { buildCook, buildEntry, buildGrill, buildRecipe, createTestId } from '@test/builders';
+import { createTestId } from '@test/builders';
 
-import { advanceDays, createPhone, editRecord, readRecords, syncPhones } from './test-phones';
+import {
+  advanceDays,
+  buildRecords,
+  createPhone,
+  editRecord,
+  readRecords,
+  syncPhones,
+} from './test-phones';
 
 const photoId = createTestId();
-const cook = buildCook({ photoIds: [photoId] });
-const entry = buildEntry({ cookId: cook.id });
-const records = {
-  grills: [buildGrill()],
-  cooks: [cook],
-  recipes: [buildRecipe()],
-  entries: [entry],
-};
+const { cook, entry, records } = buildRecords({ photoIds: [photoId] });
 
 let files;
 let phone;

@@ -1,10 +1,23 @@
 import { createMemoryContainer } from '@dev/fakes/memory-cloud';
 import { getNextUpdatedAt } from '@domain/records/record';
+import { buildCook, buildEntry, buildGrill, buildRecipe, createTestId } from '@test/builders';
 import { createFakeCloudPorts } from '@test/fakes/cloud-ports';
 import { createFakeIdGenerator } from '@test/fakes/system-fakes';
 import { createTestApplication } from '@test/test-services';
 
 export const MINUTES_PER_DAY = 24 * 60;
+
+/** Builds one grill, cook, recipe and entry, each with a new id. */
+export function buildRecords(cookFields) {
+  const cook = buildCook(cookFields);
+  const entry = buildEntry({ cookId: cook.id });
+  const grills = [buildGrill({ id: createTestId() })];
+  return {
+    cook,
+    entry,
+    records: { grills, cooks: [cook], recipes: [buildRecipe()], entries: [entry] },
+  };
+}
 
 /** Launches a phone on the cloud `files`. It is an Android phone when `backupContainer` is given. */
 export function createPhone(files = new Map(), { backupContainer, ...options } = {}) {

@@ -1,21 +1,17 @@
-import { buildCook, buildEntry, buildGrill, buildRecipe, createTestId } from '@test/builders';
+import { createTestId } from '@test/builders';
 import { launchApplication } from '@test/test-services';
 
-import { createPhone, getCook, readRecords, syncPhones, truncateBytes } from './test-phones';
+import {
+  buildRecords,
+  createPhone,
+  getCook,
+  readRecords,
+  syncPhones,
+  truncateBytes,
+} from './test-phones';
 
-function buildRecords() {
-  const cook = buildCook({ photoIds: [createTestId()] });
-  const grills = [buildGrill({ id: createTestId() })];
-  return {
-    grills,
-    cooks: [cook],
-    recipes: [buildRecipe()],
-    entries: [buildEntry({ cookId: cook.id })],
-  };
-}
-
-const localRecords = buildRecords();
-const remoteRecords = buildRecords();
+const localRecords = buildRecords({ photoIds: [createTestId()] }).records;
+const remoteRecords = buildRecords({ photoIds: [createTestId()] }).records;
 
 /** Makes the write at `failingIndex` fail, whichever store it goes to. A cloud write stops halfway. */
 function injectFailure({ keyValueStore, photoStore, cloud }, failingIndex) {
