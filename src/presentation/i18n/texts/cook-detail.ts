@@ -49,7 +49,7 @@ export const cookDetail = {
     title: 'Next time',
     invitation: 'What would you do differently?',
     add: 'Add a note for next time',
-    edit: 'Edit the note for next time',
+    editHint: 'Edits the note for next time',
     message: "You'll see this when you cook it again.",
     label: 'Note for next time',
   },
@@ -78,7 +78,8 @@ export const cookDetail = {
       title: "Couldn't open the timeline",
       message: 'Nothing was changed. Give it another go.',
     },
-    empty: 'Temps, spritzes and notes land here as you log them.',
+    emptyWhileLive: 'Temps, spritzes and notes land here as you log them.',
+    emptyAfterCook: 'Nothing was logged. You can still add what you remember.',
     limit: (count: number) => `This cook is full at ${count} entries. Delete one to log another.`,
     kinds: {
       reading: 'Temps',

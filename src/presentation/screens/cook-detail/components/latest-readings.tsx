@@ -15,11 +15,12 @@ import type { Formatters } from '@presentation/i18n/formatters';
 import { SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
 
+import type { Timeline } from '../hooks/use-timeline';
+
 const AGE_REFRESH_INTERVAL_MS = 20_000;
 
-function getAgeText(entry: TimelineEntry | undefined, now: Date): string {
-  const { notLogged, justNow, age } = texts.cookDetail.readings;
-  if (entry === undefined) return notLogged;
+function getAgeText(entry: TimelineEntry, now: Date): string {
+  const { justNow, age } = texts.cookDetail.readings;
   const minutes = Math.floor((now.getTime() - Date.parse(entry.occurredAt)) / millisecondsInMinute);
   return minutes < 1 ? justNow : age(formatTotalDuration(minutes));
 }
@@ -39,28 +40,33 @@ function getTargetText(
 }
 
 interface LatestReadingsProps {
-  /** Oldest first. */
-  entries: readonly TimelineEntry[];
+  timeline: Timeline;
   targetTempC: number | null;
 }
 
 /** Meat and pit can come from different entries, so each shows its own age. */
-export function LatestReadings({ entries, targetTempC }: LatestReadingsProps): ReactElement {
+export function LatestReadings({ timeline, targetTempC }: LatestReadingsProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const { figures, readings } = texts.cookDetail;
-  const meatEntry = entries.findLast((entry) => entry.meatTempC !== null);
-  const pitEntry = entries.findLast((entry) => entry.pitTempC !== null);
+  const meatEntry = timeline.entries.findLast((entry) => entry.meatTempC !== null);
+  const pitEntry = timeline.entries.findLast((entry) => entry.pitTempC !== null);
   const meatTempC = meatEntry?.meatTempC ?? null;
+
+  function getCaption(entry: TimelineEntry | undefined): string {
+    if (entry !== undefined) return getAgeText(entry, now);
+    return timeline.status === 'loaded' ? readings.notLogged : '';
+  }
+
   const columns = [
-    { label: figures.meat, celsius: meatTempC, caption: getAgeText(meatEntry, now) },
+    { label: figures.meat, celsius: meatTempC, caption: getCaption(meatEntry) },
     {
       label: figures.target,
       celsius: targetTempC,
       caption: getTargetText(targetTempC, meatTempC, formatters),
     },
-    { label: figures.pit, celsius: pitEntry?.pitTempC ?? null, caption: getAgeText(pitEntry, now) },
+    { label: figures.pit, celsius: pitEntry?.pitTempC ?? null, caption: getCaption(pitEntry) },
   ];
 
   return (

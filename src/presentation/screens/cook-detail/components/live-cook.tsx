@@ -3,23 +3,35 @@ import type { ReactElement } from 'react';
 import { getCookInstant } from '@domain/cooks/cook-times';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { LiveBanner } from '@presentation/components/cooks/live-banner';
+import { NextTimeNotice } from '@presentation/components/cooks/next-time-notice';
 import { useCookActions } from '@presentation/components/cooks/use-cook-actions';
 import { useGrillName } from '@presentation/components/cooks/use-grill-name';
+import { useSimilarCooksText } from '@presentation/components/cooks/use-similar-cooks-text';
 import { Footer } from '@presentation/components/layout/footer';
 import { Screen } from '@presentation/components/layout/screen';
 import { ScrollContent } from '@presentation/components/layout/scroll-content';
 import { PhotoStrip } from '@presentation/components/photos/photo-strip';
 import { RemindMe } from '@presentation/components/reminders/remind-me';
+import { Text } from '@presentation/components/text/text';
 import { texts } from '@presentation/i18n';
 
+import { TemperatureChart } from './chart/temperature-chart';
 import { CookDetails } from './cook-details';
 import { LatestReadings } from './latest-readings';
+import { TimelineSection } from './timeline/timeline-section';
+import { useEntryActions } from '../hooks/use-entry-actions';
+import { useTimeline } from '../hooks/use-timeline';
+import { ENTRY_ICONS } from './timeline/entry-display';
+import { EventChips } from './timeline/event-chips';
 import { type CookViewProps, useHeaderActions } from '../hooks/use-header-actions';
 
 export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
   const actions = useHeaderActions({ cook, onDelete });
   const grillName = useGrillName(cook.grillId);
   const { completeCookNow } = useCookActions();
+  const similarCooksText = useSimilarCooksText(cook);
+  const { openNewEntry } = useEntryActions(cook);
+  const timeline = useTimeline(cook.id);
 
   return (
     <Screen
@@ -34,14 +46,31 @@ export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
           overline={`${texts.cooks.statuses.in_progress} · ${grillName}`}
           title={cook.title}
           startAt={getCookInstant(cook)}
-        />
-        <LatestReadings entries={[]} targetTempC={cook.targetTempC} />
+        >
+          {similarCooksText !== null && (
+            <Text variant="label" weight={600} color="onMedia">
+              {similarCooksText}
+            </Text>
+          )}
+        </LiveBanner>
+        <LatestReadings timeline={timeline} targetTempC={cook.targetTempC} />
+        {timeline.status === 'loaded' && (
+          <TemperatureChart cook={cook} entries={timeline.entries} />
+        )}
+        <EventChips cook={cook} />
         <RemindMe cookId={cook.id} />
+        <NextTimeNotice sourceCookId={cook.sourceCookId} />
+        <TimelineSection cook={cook} timeline={timeline} />
         <PhotoStrip photoIds={cook.photoIds} />
         <CookDetails cook={cook} />
       </ScrollContent>
       <Footer
         buttons={[
+          {
+            label: texts.cookDetail.timeline.logTemps,
+            icon: ENTRY_ICONS.reading,
+            onPress: () => openNewEntry('reading'),
+          },
           {
             label: texts.cooks.complete,
             icon: 'checkmark',

@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 
 import { getCookInstant } from '@domain/cooks/cook-times';
 import { getFoodArt } from '@presentation/components/art/food-art';
+import { NextTimeNotice } from '@presentation/components/cooks/next-time-notice';
 import { useCookActions } from '@presentation/components/cooks/use-cook-actions';
+import { useSimilarCooksText } from '@presentation/components/cooks/use-similar-cooks-text';
+import { Notice } from '@presentation/components/feedback/notice';
 import { Footer } from '@presentation/components/layout/footer';
 import { HeroScreen } from '@presentation/components/layout/hero-screen';
 import { PhotoStrip } from '@presentation/components/photos/photo-strip';
@@ -15,7 +18,9 @@ import { formatTotalDuration } from '@presentation/i18n/format-duration';
 
 import { CookDetails } from './cook-details';
 import { CookOverview } from './cook-overview';
+import { TimelineSection } from './timeline/timeline-section';
 import { type CookViewProps, useHeaderActions } from '../hooks/use-header-actions';
+import { useTimeline } from '../hooks/use-timeline';
 
 function getCountdownText(plannedAt: string, now: Date): string {
   const { due, future, dayCount } = texts.cookDetail.countdown;
@@ -37,6 +42,9 @@ function Countdown({ plannedAt }: { plannedAt: string }): ReactElement {
 export function PlannedCook({ cook, onDelete }: CookViewProps): ReactElement {
   const actions = useHeaderActions({ cook, onDelete });
   const { startCookNow, completeCookNow } = useCookActions();
+  const similarCooksText = useSimilarCooksText(cook);
+  // A cook that an edit set back to planned keeps its entries.
+  const timeline = useTimeline(cook.id);
 
   return (
     <HeroScreen
@@ -63,8 +71,13 @@ export function PlannedCook({ cook, onDelete }: CookViewProps): ReactElement {
       }
     >
       <CookOverview cook={cook} accessory={<Countdown plannedAt={getCookInstant(cook)} />} />
+      {similarCooksText !== null && (
+        <Notice icon="time-outline" tone="info" title={similarCooksText} />
+      )}
+      <NextTimeNotice sourceCookId={cook.sourceCookId} />
       <PhotoStrip photoIds={cook.photoIds} />
       <CookDetails cook={cook} />
+      {timeline.entries.length > 0 && <TimelineSection cook={cook} timeline={timeline} />}
     </HeroScreen>
   );
 }
