@@ -43,7 +43,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => selectTab(name)}
               style={styles.tab}
             >
-              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              <View style={styles.icon}>
+                <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              </View>
               <Text variant="caption" weight={isSelected ? 700 : 500} color={color} maxScale={1.1}>
                 {texts.common.tabs[name]}
               </Text>
@@ -57,6 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createStylesHook((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+  icon: { height: 27, justifyContent: 'center' },
   tabs: { ...COLUMN_STYLE, flexDirection: 'row' },
   tab: { flex: 1, minHeight: CONTROL_SIZES.button, alignItems: 'center', paddingTop: SPACING.sm },
 }));

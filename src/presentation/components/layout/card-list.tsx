@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { COLUMN_STYLE, GUTTER, SPACING } from '@presentation/theme/metrics';
@@ -9,10 +9,19 @@ function Separator(): ReactElement {
   return <View style={{ height: 10 }} />;
 }
 
+interface CardListProps<Item> extends FlashListProps<Item> {
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: unknown;
+}
+
 /** The virtualized body of a tab. Pressing the tab again scrolls it to the top. */
-export function CardList<Item>(props: FlashListProps<Item>): ReactElement {
+export function CardList<Item>({ scrollResetKey, ...props }: CardListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   return (
     <View style={[COLUMN_STYLE, { flex: 1 }]}>

@@ -29,7 +29,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       {sheets.map((sheet) => (
         <Sheet key={sheet.id} sheet={sheet} isTop={sheet === sheets.at(-1)} />
       ))}
-      {toast !== null && <Toast key={toast.id} {...toast} onHide={hideToast} />}
+      {toast !== null && (
+        <Toast key={toast.id} {...toast} isAtTop={sheets.length > 0} onHide={hideToast} />
+      )}
     </OverlayStoreContext>
   );
 }

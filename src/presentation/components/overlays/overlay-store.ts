@@ -61,7 +61,7 @@ export function createOverlayStore(): OverlayStore {
           content,
           closeSheet: () => closeSheet(),
         };
-        set(({ sheets }) => ({ sheets: [...sheets, sheet] }));
+        set(({ sheets }) => ({ sheets: [...sheets, sheet], toast: null }));
       });
     },
 

@@ -28,17 +28,24 @@ const ICONS = {
 /** Clears both the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 88;
 
+interface ToastProps extends ToastOptions {
+  /** Keeps the toast clear of an open sheet. */
+  isAtTop: boolean;
+  onHide: () => void;
+}
+
 export function Toast({
   message,
   tone = 'success',
   action,
+  isAtTop,
   onHide,
-}: ToastOptions & { onHide: () => void }): ReactElement {
+}: ToastProps): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const { top, bottom } = useSafeAreaInsets();
   const keyboard = useReanimatedKeyboardAnimation();
   const keyboardStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: keyboard.height.value }],
+    transform: [{ translateY: isAtTop ? 0 : keyboard.height.value }],
   }));
 
   useEffect(() => {
@@ -52,7 +59,10 @@ export function Toast({
       entering={FadeIn}
       exiting={FadeOut}
       pointerEvents={action === undefined ? 'none' : 'box-none'}
-      style={[styles.frame, { bottom }]}
+      style={[
+        styles.frame,
+        isAtTop ? { top: top + SPACING.md } : { bottom: bottom + BOTTOM_OFFSET },
+      ]}
     >
       <Animated.View style={[styles.toast, keyboardStyle]}>
         <Icon name={ICONS[tone]} color="background" />

@@ -76,7 +76,7 @@ export const cooks = {
     noMatch: {
       title: 'No matching cooks',
       message: 'Try fewer words, or drop a filter.',
-      action: 'Clear search',
+      action: 'Show all cooks',
     },
   },
 };

@@ -42,9 +42,10 @@ interface CookListProps {
   /** Newest first. */
   cooks: readonly Cook[];
   header?: ReactElement;
+  scrollResetKey?: unknown;
 }
 
-function MonthSectionList({ cooks, header }: CookListProps): ReactElement {
+function MonthSectionList({ cooks, header, scrollResetKey }: CookListProps): ReactElement {
   const rows = groupCooksByMonth(cooks).flatMap((section) => [section, ...section.cooks]);
   return (
     <CardList
@@ -53,6 +54,7 @@ function MonthSectionList({ cooks, header }: CookListProps): ReactElement {
       keyExtractor={getRowKey}
       getItemType={getRowType}
       ListHeaderComponent={header}
+      scrollResetKey={scrollResetKey}
     />
   );
 }

@@ -13,9 +13,8 @@ import { COLUMN_STYLE, GUTTER } from '@presentation/theme/metrics';
 import { CookFilterChips } from './cook-filter-chips';
 import { CookList } from './cook-list';
 
-function SearchResults({ cooks, onClear }: { cooks: Cook[]; onClear: () => void }): ReactElement {
+function NoMatches({ onClear }: { onClear: () => void }): ReactElement {
   const { title, message, action } = texts.cooks.search.noMatch;
-  if (cooks.length > 0) return <CookList cooks={cooks} />;
   return (
     <ScrollContent contentContainerStyle={{ flexGrow: 0 }}>
       <EmptyState
@@ -51,12 +50,11 @@ export function CookSearchPanel({ cooks }: { cooks: readonly Cook[] }): ReactEle
         filters={search}
         onChange={(changes) => setSearch({ ...search, ...changes })}
       />
-      {/* The key returns the list to its top for each new search. */}
-      <SearchResults
-        key={JSON.stringify(deferredSearch)}
-        cooks={matches}
-        onClear={() => setSearch(EMPTY_COOK_SEARCH)}
-      />
+      {matches.length > 0 ? (
+        <CookList cooks={matches} scrollResetKey={deferredSearch} />
+      ) : (
+        <NoMatches onClear={() => setSearch(EMPTY_COOK_SEARCH)} />
+      )}
     </>
   );
 }

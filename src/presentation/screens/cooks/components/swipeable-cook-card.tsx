@@ -26,7 +26,7 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
 
   function renderAction(): ReactElement {
     return (
-      <View aria-hidden={!isRevealed} style={styles.actionFrame}>
+      <View aria-hidden={!isRevealed} style={[styles.actionFrame, !isRevealed && styles.hidden]}>
         <View style={styles.actionFill} />
         <Pressable
           role="button"
@@ -63,6 +63,8 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
 const useStyles = createStylesHook((colors) => ({
   container: { borderRadius: RADII.card },
   actionFrame: { width: 104 },
+  // A pressed card shrinks, which would show the action behind it.
+  hidden: { opacity: 0 },
   // Reaches under the card's rounded corners.
   actionFill: {
     position: 'absolute',
