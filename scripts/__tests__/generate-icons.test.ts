@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
+import { getContrastRatio } from '@test/contrast';
+
 const ICONS_DIRECTORY = path.join(__dirname, '..', '..', 'assets', 'icons');
 const ICON_IDS = [
   'ember',
@@ -55,25 +57,18 @@ function getPixelPosition(iconId: string, point: Point): Point {
   };
 }
 
-/** Returns the WCAG relative luminance at `position` in the RGB `pixels` of an iOS icon. */
-function getLuminance(pixels: Buffer, position: Point): number {
+/** Returns the color at `position` in the RGB `pixels` of an iOS icon. */
+function getPixelColor(pixels: Buffer, position: Point): number[] {
   const offset = (position.y * IOS_ICON_SIZE + position.x) * 3;
-  return [0.2126, 0.7152, 0.0722].reduce((luminance, weight, channelIndex) => {
-    const value = pixels.readUInt8(offset + channelIndex) / 255;
-    const linearValue = value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
-    return luminance + weight * linearValue;
-  }, 0);
+  return [...pixels.subarray(offset, offset + 3)];
 }
 
 async function measureMinimumContrast(iconId: string): Promise<number> {
   const pixels = await openIcon(`${iconId}/ios.png`).raw().toBuffer();
-  const markLuminance = getLuminance(pixels, getPixelPosition(iconId, FLAME_POINT));
-  const contrastRatios = SURROUNDING_POINTS.map((point) => {
-    const luminance = getLuminance(pixels, getPixelPosition(iconId, point));
-    return (
-      (Math.max(luminance, markLuminance) + 0.05) / (Math.min(luminance, markLuminance) + 0.05)
-    );
-  });
+  const markColor = getPixelColor(pixels, getPixelPosition(iconId, FLAME_POINT));
+  const contrastRatios = SURROUNDING_POINTS.map((point) =>
+    getContrastRatio(markColor, getPixelColor(pixels, getPixelPosition(iconId, point))),
+  );
   return Math.min(...contrastRatios);
 }
 

@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCook, buildGrill, getInstantFromNow, TEST_NOW } from '../builders';
+import { swipeToComplete } from '../gestures';
+import { readStoredRecords, renderApp } from '../render-app';
+
+test('acceptance check 3: swipe to complete', async () => {
+  const cook = buildCook({ status: 'in_progress', startAt: getInstantFromNow(-120) });
+  const services = await renderApp({ records: { grills: [buildGrill()], cooks: [cook] } });
+
+  await swipeToComplete(cook.id);
+
+  expect(await screen.findByText('2 h 0 min')).toBeOnTheScreen();
+  expect((await readStoredRecords(services)).cooks).toMatchObject([
+    { status: 'completed', endAt: TEST_NOW.toISOString() },
+  ]);
+});

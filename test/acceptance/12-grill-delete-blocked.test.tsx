@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCook, buildGrill } from '../builders';
+import { openTab, pressButton, readStoredRecords, renderApp } from '../render-app';
+
+test('acceptance check 12: grill delete blocked', async () => {
+  const cooks = [buildCook(), buildCook({ status: 'planned' }), buildCook({ deleted: true })];
+  const services = await renderApp({ records: { grills: [buildGrill()], cooks } });
+  await openTab('Grills');
+  await pressButton(/^Backyard kettle/);
+
+  await pressButton('Delete grill');
+
+  expect(screen.getByText('Used by 2 cooks; reassign or delete them first')).toBeOnTheScreen();
+  expect((await readStoredRecords(services)).grills).toHaveLength(1);
+});
