@@ -1,4 +1,5 @@
 import type { ApplicationCore } from '@application/application-core';
+import { reloadLogbook } from '@application/logbook/reload-logbook';
 import { deletePhotoFiles } from '@application/photos/photo-files';
 import { sumByteCounts } from '@domain/backup/archive-layout';
 import { BackupError } from '@domain/backup/backup-problem';
@@ -82,12 +83,11 @@ async function writeMergedRecords(
     return changes;
   });
   if (result.ok && report !== undefined) return report;
-  // Part of the batch may be stored. A second import skips that part, so it is loaded now.
-  await logbook.getState().loadLogbook();
+  await reloadLogbook(logbook);
   throw new BackupError({ code: 'write_failed' });
 }
 
-/** Records are written last, so that a second import finds every earlier step undone or whole. */
+/** Records are written last: none lacks its photos, and a second import still takes the unit. */
 export async function mergeBackup(
   core: ApplicationCore,
   backup: OpenBackup,

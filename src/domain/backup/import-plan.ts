@@ -1,6 +1,7 @@
 import { getNextUpdatedAt, isLiveRecord } from '@domain/records/record';
 import type { RecordSet } from '@domain/records/record-set';
 import { getListedPhotoIds, mergeRecords } from '@domain/sync/merge-records';
+import { createEmptyRecordSet } from '@domain/sync/record-sets';
 
 import { assertTimelineLengths } from './backup-limits';
 
@@ -73,6 +74,8 @@ export function reviveDeletedRecords(local: RecordSet, incoming: RecordSet, now:
 
 /** Keeps the winning version of each id, for a file that holds several. */
 export function removeOlderVersions(records: RecordSet): RecordSet {
-  const noRecords = { grills: [], cooks: [], recipes: [], photos: [], entries: [] };
-  return { ...mergeRecords(noRecords, records), photos: [...indexById(records.photos).values()] };
+  return {
+    ...mergeRecords(createEmptyRecordSet(), records),
+    photos: [...indexById(records.photos).values()],
+  };
 }
