@@ -50,8 +50,9 @@ export const backup = {
   report: {
     title: 'Import complete',
     unchangedTitle: 'Nothing new to import',
+    sectionTitle: 'In this file',
     emptyFile: 'This file holds an empty logbook.',
-    skippedHint: 'Skipped means this phone has the same version or a later one.',
+    skippedHint: 'Skipped: this phone has the same or a later version.',
     recordTypes: {
       cooks: 'Cooks',
       grills: 'Grills',

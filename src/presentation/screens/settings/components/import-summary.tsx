@@ -12,6 +12,7 @@ import type { IconName } from '@presentation/components/art/icon';
 import { Button } from '@presentation/components/controls/button';
 import { Notice } from '@presentation/components/feedback/notice';
 import { GroupRow, RowGroup } from '@presentation/components/layout/row-group';
+import { SectionHeader } from '@presentation/components/text/section-header';
 import { Text } from '@presentation/components/text/text';
 import { texts } from '@presentation/i18n';
 
@@ -43,11 +44,16 @@ export function ImportSummary({ report, restoreOffer, onClose }: ImportSummaryPr
   return (
     <>
       {restoreOffer !== null && (
-        <Notice
-          icon="arrow-undo-outline"
-          title={restoreTexts.title(listCounts(report, 'restorableCount'))}
-          message={restoreTexts.message(restoreOffer.names)}
-        />
+        <>
+          <Notice
+            icon="arrow-undo-outline"
+            title={restoreTexts.title(listCounts(report, 'restorableCount'))}
+            message={restoreTexts.message(restoreOffer.names)}
+          />
+          <Button label={restoreTexts.confirm} onPress={() => onClose(true)} />
+          <Button variant="outline" label={restoreTexts.decline} onPress={() => onClose(false)} />
+          <SectionHeader title={reportTexts.sectionTitle} />
+        </>
       )}
       {recordTypes.length === 0 ? (
         <Text color="textMuted">{reportTexts.emptyFile}</Text>
@@ -68,14 +74,7 @@ export function ImportSummary({ report, restoreOffer, onClose }: ImportSummaryPr
           {reportTexts.skippedHint}
         </Text>
       )}
-      {restoreOffer === null ? (
-        <Button label={texts.common.done} onPress={() => onClose(false)} />
-      ) : (
-        <>
-          <Button label={restoreTexts.confirm} onPress={() => onClose(true)} />
-          <Button variant="outline" label={restoreTexts.decline} onPress={() => onClose(false)} />
-        </>
-      )}
+      {restoreOffer === null && <Button label={texts.common.done} onPress={() => onClose(false)} />}
     </>
   );
 }
