@@ -1,4 +1,5 @@
 import type { BackupArchive } from '@domain/backup/backup-archive';
+
 import { chooseFiles } from './choose-files';
 import { createMemoryZipReader, createMemoryZipWriter } from './memory-zip';
 

@@ -1,8 +1,8 @@
 import { buildBackupRecords, buildBackupZip } from '../backup-files';
 import { buildCook, buildRecordSet } from '../builders';
+import { captureStates } from './capture';
 import { exportZip, importZip } from '../e2e/backup-actions';
 import { getButton, getVisibleText, openTab } from '../e2e/preview';
-import { captureStates } from './capture';
 
 const records = buildBackupRecords();
 const [cook] = records.cooks;

@@ -12,8 +12,8 @@ import { useOverlays } from '@presentation/components/overlays/use-overlays';
 import { useApplication } from '@presentation/hooks/use-application';
 import { texts } from '@presentation/i18n';
 
-import { ImportSummary } from '../components/import-summary';
 import { useProgressSheet } from './use-progress-sheet';
+import { ImportSummary } from '../components/import-summary';
 
 /** Problems of this phone, which the same file can get past on a second try. */
 const PHONE_PROBLEM_CODES: BackupProblem['code'][] = ['no_space', 'read_failed', 'write_failed'];
