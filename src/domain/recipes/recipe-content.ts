@@ -17,7 +17,7 @@ export function getTotalMinutes({ prepMin, cookMin }: Recipe): number | null {
 
 /** Tells whether the row names a group of ingredients, such as "For the rub:". */
 export function isIngredientHeading({ qty, unit, name }: Ingredient): boolean {
-  return qty === null && unit === null && name.endsWith(':');
+  return qty === null && unit === null && /:$|^for the [^:,]+$/i.test(name);
 }
 
 /** Returns `null` when none of `cooks` has a rating. */
