@@ -1,45 +1,44 @@
 import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
-import { addCookPhotos } from '@application/cooks/add-cook-photos';
-import { selectCurrentCook } from '@application/logbook/logbook-selectors';
-import { addPhotoFiles } from '@application/photos/photo-files';
 import { createStoredValue } from '@application/storage/stored-value';
 import type { NewPhoto } from '@domain/photos/photo';
 
+import { deleteUnsavedPhotos } from './delete-unsaved-photos';
+import { createPhotoRecovery, type PhotoRecovery } from './photo-recovery';
+
 const draftSchema = z.object({
   route: z.object({ key: z.string(), name: z.string(), params: z.looseObject({}).optional() }),
+  recordId: z.string(),
   changedValues: z.looseObject({}),
 });
 
 interface Draft {
   route: { key: string; name: string; params?: object | undefined };
+  recordId: string;
   changedValues: object;
 }
 
 /** The open forms, stored on each change so that they survive the app being killed. */
-export interface DraftStore {
+export interface DraftStore extends Pick<PhotoRecovery, 'savePhotoRequest'> {
   /** Call it after the logbook has loaded. */
   loadDrafts: () => Promise<void>;
   /** In the order in which their forms were opened. */
   listDrafts: () => Draft[];
   getDraft: (routeKey: string) => Draft | undefined;
   saveDraft: (draft: Draft) => void;
-  /** Removes the drafts of forms that are no longer open. */
+  /** Removes the drafts of forms that are no longer open, and the photo files they did not save. */
   retainDrafts: (openRouteKeys: readonly string[]) => void;
   /** Returns, once, the photos that were taken for a form while Android had killed the app. */
-  takeRecoveredPhotos: () => NewPhoto[];
+  takeRecoveredPhotos: (routeKey: string) => NewPhoto[];
 }
 
 export function createDraftStore(core: ApplicationCore): DraftStore {
-  const { services } = core;
-  const storedDrafts = createStoredValue<Draft[]>(
-    services.keyValueStore,
-    'drafts',
-    z.array(draftSchema),
-  );
+  const { keyValueStore } = core.services;
+  const storedDrafts = createStoredValue<Draft[]>(keyValueStore, 'drafts', z.array(draftSchema));
+  const { savePhotoRequest, recoverPhotos } = createPhotoRecovery(core);
   const draftsByKey = new Map<string, Draft>();
-  let recoveredPhotos: NewPhoto[] = [];
+  let recoveredPhotosByKey = new Map<string, NewPhoto[]>();
 
   function storeDrafts(): void {
     // The form still holds its values, and Save reports a full disk.
@@ -47,19 +46,15 @@ export function createDraftStore(core: ApplicationCore): DraftStore {
   }
 
   return {
+    savePhotoRequest,
+
     async loadDrafts() {
       const drafts = (await storedDrafts.readValue().catch(() => null)) ?? [];
-      const pendingUris = await services.photoPicker.takePendingUris().catch(() => []);
-      const pendingPhotos = await addPhotoFiles(services, pendingUris);
+      recoveredPhotosByKey = await recoverPhotos(drafts.map(({ route }) => route.key));
       const hasChanges = drafts.some((draft) => Object.keys(draft.changedValues).length > 0);
-      const currentCook = selectCurrentCook(core.logbook.getState());
-
-      if (drafts.length > 0 && (hasChanges || pendingPhotos.length > 0)) {
+      // An unchanged form reopens only with a changed one, such as the cook form under "Add grill".
+      if (hasChanges || recoveredPhotosByKey.size > 0) {
         for (const draft of drafts) draftsByKey.set(draft.route.key, draft);
-        recoveredPhotos = pendingPhotos;
-      } else if (pendingPhotos.length > 0 && currentCook !== undefined) {
-        // Outside a form, only the cook in progress opens the camera.
-        await addCookPhotos(core, currentCook.id, pendingPhotos);
       }
     },
 
@@ -67,17 +62,20 @@ export function createDraftStore(core: ApplicationCore): DraftStore {
 
     getDraft: (routeKey) => draftsByKey.get(routeKey),
 
-    saveDraft({ route: { key, name, params }, changedValues }) {
-      draftsByKey.set(key, { route: { key, name, params }, changedValues });
+    saveDraft({ route: { key, name, params }, recordId, changedValues }) {
+      draftsByKey.set(key, { route: { key, name, params }, recordId, changedValues });
       storeDrafts();
     },
 
     retainDrafts(openRouteKeys) {
-      const closedKeys = [...draftsByKey.keys()].filter((key) => !openRouteKeys.includes(key));
-      for (const key of closedKeys) draftsByKey.delete(key);
-      if (closedKeys.length > 0) storeDrafts();
+      for (const [routeKey, { recordId, changedValues }] of draftsByKey) {
+        if (openRouteKeys.includes(routeKey)) continue;
+        draftsByKey.delete(routeKey);
+        storeDrafts();
+        void deleteUnsavedPhotos(core, recordId, changedValues);
+      }
     },
 
-    takeRecoveredPhotos: () => recoveredPhotos.splice(0),
+    takeRecoveredPhotos: (routeKey) => recoveredPhotosByKey.get(routeKey)?.splice(0) ?? [],
   };
 }

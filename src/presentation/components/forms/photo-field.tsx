@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { type ReactElement, use, useEffect, useEffectEvent, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 import * as z from 'zod';
@@ -40,60 +41,58 @@ export function PhotoField({ value, onChange }: PhotoFieldProps): ReactElement {
   const { chooseOption } = useOverlays();
   const { isAdding, pickNewPhotos } = usePhotoPicker();
   const setIsBusy = use(FormContext)?.setIsBusy;
-  const isMountedRef = useRef(true);
-  const { photoIds, newPhotos } = value;
+  const routeKey = useRoute().key;
+  // The value can change while a photo is being stored. It is `null` after unmount.
+  const latestValueRef = useRef<PhotoFieldValue | null>(value);
+  const { photoIds } = value;
 
-  function appendPhotos(addedPhotos: NewPhoto[]): void {
+  async function appendPhotos(addedPhotos: NewPhoto[]): Promise<void> {
     if (addedPhotos.length === 0) return;
+    const addedIds = addedPhotos.map(({ id }) => id);
+    const latestValue = latestValueRef.current;
+    if (latestValue === null) return deletePhotoFiles(services.photoStore, addedIds);
     onChange({
-      photoIds: [...photoIds, ...addedPhotos.map(({ id }) => id)],
-      newPhotos: [...newPhotos, ...addedPhotos],
+      photoIds: [...latestValue.photoIds, ...addedIds],
+      newPhotos: [...latestValue.newPhotos, ...addedPhotos],
     });
   }
 
   async function addPhotos(): Promise<void> {
-    const addedPhotos = await pickNewPhotos(photoIds.length);
-    if (isMountedRef.current) appendPhotos(addedPhotos);
-    else
-      await deletePhotoFiles(
-        services.photoStore,
-        addedPhotos.map(({ id }) => id),
-      );
+    await appendPhotos(await pickNewPhotos(photoIds.length));
   }
 
   async function openPhotoMenu(index: number): Promise<void> {
     const action = await chooseOption({
       title: texts.photos.photoLabel(index, photoIds.length),
-      options: [
-        ...(index > 0 ? [MAKE_FIRST_OPTION] : []),
-        { value: 'remove', label: texts.photos.remove, icon: 'trash-outline', isDestructive: true },
-      ],
+      options: index > 0 ? [MAKE_FIRST_OPTION, REMOVE_OPTION] : [REMOVE_OPTION],
     });
-    const chosenIds = photoIds.slice(index, index + 1);
-    const otherIds = photoIds.filter((id) => !chosenIds.includes(id));
-    if (action === 'make_first') onChange({ photoIds: [...chosenIds, ...otherIds], newPhotos });
-    if (action === 'remove') {
-      onChange({
-        photoIds: otherIds,
-        newPhotos: newPhotos.filter(({ id }) => otherIds.includes(id)),
-      });
-      // The file of a saved photo stays until the form is saved.
-      const isNew = newPhotos.some(({ id }) => chosenIds.includes(id));
-      if (isNew) await deletePhotoFiles(services.photoStore, chosenIds);
+    const photoId = photoIds[index];
+    const latestValue = latestValueRef.current;
+    if (action === undefined || photoId === undefined || latestValue === null) return;
+
+    const { newPhotos } = latestValue;
+    const otherIds = latestValue.photoIds.filter((id) => id !== photoId);
+    if (action === 'make_first') {
+      onChange({ photoIds: [photoId, ...otherIds], newPhotos });
+      return;
     }
+    onChange({ photoIds: otherIds, newPhotos: newPhotos.filter(({ id }) => id !== photoId) });
+    // The file of a saved photo stays until the form is saved.
+    const isNew = newPhotos.some(({ id }) => id === photoId);
+    if (isNew) await deletePhotoFiles(services.photoStore, [photoId]);
   }
 
-  const appendRecoveredPhotos = useEffectEvent(() => {
-    appendPhotos(drafts.takeRecoveredPhotos().slice(0, MAX_PHOTO_COUNT - photoIds.length));
-  });
-
   useEffect(() => {
-    isMountedRef.current = true;
-    appendRecoveredPhotos();
+    latestValueRef.current = value;
     return () => {
-      isMountedRef.current = false;
+      latestValueRef.current = null;
     };
-  }, []);
+  }, [value]);
+
+  const appendRecoveredPhotos = useEffectEvent(() => {
+    void appendPhotos(drafts.takeRecoveredPhotos(routeKey));
+  });
+  useEffect(() => appendRecoveredPhotos(), []);
 
   useEffect(() => setIsBusy?.(isAdding), [isAdding, setIsBusy]);
 
@@ -136,6 +135,13 @@ const MAKE_FIRST_OPTION = {
   value: 'make_first',
   label: texts.photos.makeFirst,
   icon: 'star-outline',
+} as const;
+
+const REMOVE_OPTION = {
+  value: 'remove',
+  label: texts.photos.remove,
+  icon: 'trash-outline',
+  isDestructive: true,
 } as const;
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,7 +1,6 @@
 import { usePreventRemove, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { deletePhotoFiles } from '@application/photos/photo-files';
 import { useOverlays } from '@presentation/components/overlays/use-overlays';
 import { useApplication } from '@presentation/hooks/use-application';
 import { texts } from '@presentation/i18n';
@@ -14,6 +13,7 @@ import { type Form, type FormOptions, useForm } from './use-form';
 interface RecordValues {
   /** The id of the record that is being edited, or a new one. Saving twice writes one record. */
   id: string;
+  /** The draft store deletes the files of `newPhotos` when the form closes without saving them. */
   photos?: PhotoFieldValue;
 }
 
@@ -50,16 +50,19 @@ export function useRecordForm<Values extends RecordValues, Fields>({
   saveRecord,
   onSaved,
 }: RecordFormOptions<Values, Fields>): RecordForm<Values> {
-  const { drafts, services } = useApplication();
+  const { drafts } = useApplication();
   const { confirmDiscard, showToast } = useOverlays();
   const navigation = useAppNavigation();
   const route = useRoute();
-  const [initialValues] = useState(getInitialValues);
-  const [draftValues] = useState(() => drafts.getDraft(route.key)?.changedValues ?? {});
+  const [restoredDraft] = useState(() => drafts.getDraft(route.key));
+  const [initialValues] = useState(() => {
+    const values = getInitialValues();
+    return { ...values, id: restoredDraft?.recordId ?? values.id };
+  });
   const [outcome, setOutcome] = useState<'saved' | 'closed' | null>(null);
 
   const form = useForm({
-    initialValues: { ...initialValues, ...draftValues },
+    initialValues: { ...initialValues, ...restoredDraft?.changedValues },
     schema,
     async onSubmit(fields, values) {
       if (outcome !== null) return;
@@ -67,27 +70,20 @@ export function useRecordForm<Values extends RecordValues, Fields>({
     },
   });
   const { values } = form;
-  const isDirty = form.isDirty || Object.keys(draftValues).length > 0;
+  const isDirty = Object.keys(getChangedValues(initialValues, values)).length > 0;
 
   usePreventRemove(isDirty && outcome === null, ({ data }) => {
-    void confirmDiscard().then(async (isConfirmed) => {
-      if (!isConfirmed) return;
-      navigation.dispatch(data.action);
-      await deletePhotoFiles(
-        services.photoStore,
-        values.photos?.newPhotos.map(({ id }) => id) ?? [],
-      );
+    // A write in progress cannot be discarded. It closes the form when it succeeds.
+    if (form.isSubmitting) return;
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
     });
   });
 
   useEffect(() => {
     if (outcome !== null) return;
     const changedValues = getChangedValues(initialValues, values);
-    const hasChanges = Object.keys(changedValues).length > 0;
-    drafts.saveDraft({
-      route,
-      changedValues: hasChanges ? { ...changedValues, id: values.id } : {},
-    });
+    drafts.saveDraft({ route, recordId: values.id, changedValues });
   }, [drafts, initialValues, outcome, route, values]);
 
   const announceDraft = useEffectEvent(() => {

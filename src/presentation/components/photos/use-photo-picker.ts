@@ -1,3 +1,4 @@
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { addPhotoFiles } from '@application/photos/photo-files';
@@ -6,6 +7,9 @@ import type { PhotoSource } from '@domain/photos/photo-picker';
 import { useOverlays } from '@presentation/components/overlays/use-overlays';
 import { useApplication } from '@presentation/hooks/use-application';
 import { texts } from '@presentation/i18n';
+import type { StackParams } from '@presentation/navigation/routes';
+
+type ScreenRoute = { [Name in keyof StackParams]: RouteProp<StackParams, Name> }[keyof StackParams];
 
 interface PhotoPickerFlow {
   isAdding: boolean;
@@ -17,21 +21,25 @@ interface PhotoPickerFlow {
 }
 
 export function usePhotoPicker(): PhotoPickerFlow {
-  const { services } = useApplication();
+  const { services, drafts } = useApplication();
+  const route = useRoute<ScreenRoute>();
   const { chooseOption, confirmAction, showToast } = useOverlays();
   const [isAdding, setIsAdding] = useState(false);
 
-  async function pickUris(source: PhotoSource, maxCount: number): Promise<string[]> {
-    const result = await services.photoPicker.pickPhotos(source, maxCount);
-    if (result.ok) return result.value;
-    if (result.error === 'unavailable') {
-      showToast({ message: texts.photos.unavailable[source], tone: 'error' });
-      return [];
-    }
+  async function explainDenial(source: PhotoSource): Promise<void> {
     const confirmLabel = texts.common.openSettings;
     if (await confirmAction({ ...texts.photos.denied[source], confirmLabel })) {
       services.appShell.openSystemSettings();
     }
+  }
+
+  async function pickUris(source: PhotoSource, maxCount: number): Promise<string[]> {
+    const cookId = route.name === 'CookDetail' ? route.params.cookId : null;
+    await drafts.savePhotoRequest({ routeKey: route.key, cookId, maxCount });
+    const result = await services.photoPicker.pickPhotos(source, maxCount);
+    if (result.ok) return result.value;
+    if (result.error === 'permission_denied') void explainDenial(source);
+    else showToast({ message: texts.photos.unavailable[source], tone: 'error' });
     return [];
   }
 
@@ -49,12 +57,14 @@ export function usePhotoPicker(): PhotoPickerFlow {
     });
     if (source === undefined) return [];
 
-    const uris = await pickUris(source, MAX_PHOTO_COUNT - photoCount);
+    // iOS closes its picker before the images are exported, which takes seconds from iCloud.
     setIsAdding(true);
+    const uris = await pickUris(source, MAX_PHOTO_COUNT - photoCount);
     const newPhotos = await addPhotoFiles(services, uris);
     setIsAdding(false);
-    if (newPhotos.length < uris.length)
+    if (newPhotos.length < uris.length) {
       showToast({ message: texts.photos.addFailed, tone: 'error' });
+    }
     return newPhotos;
   }
 
