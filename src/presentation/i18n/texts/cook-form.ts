@@ -3,10 +3,6 @@ import type { TimingProblem } from '@domain/cooks/timing-problems';
 export const cookForm = {
   newTitle: 'New cook',
   editTitle: 'Edit cook',
-  notFound: {
-    title: 'This cook is gone',
-    message: 'It was deleted, here or on another phone.',
-  },
   title: { label: 'Title', placeholder: 'What are you cooking?', error: 'Give this cook a title' },
   grill: {
     label: 'Grill',

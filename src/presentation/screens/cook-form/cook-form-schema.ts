@@ -8,10 +8,10 @@ import {
   TECHNIQUES,
   WEIGHT_RANGE_KG,
 } from '@domain/cooks/cook';
+import { type CookTiming, listTimingProblems } from '@domain/cooks/timing-problems';
 import { MAX_NOTES_LENGTH } from '@domain/records/record';
 import { COOK_TEMPERATURE_RANGE_C } from '@domain/units/temperature';
 import { convertFromKilograms, convertToKilograms } from '@domain/units/weight';
-import { type CookTiming, listTimingProblems } from '@domain/cooks/timing-problems';
 import {
   createNumberSchema,
   createOptionalTextSchema,

@@ -57,6 +57,6 @@ export function CookFormScreen({ route }: ScreenProps<'CookForm'>): ReactElement
     return template === undefined ? null : { template, cookId: route.params?.cookId };
   });
 
-  if (formProps === null) return <NotFoundScreen {...texts.cookForm.notFound} />;
+  if (formProps === null) return <NotFoundScreen {...texts.cookDetail.notFound} />;
   return <CookForm {...formProps} />;
 }

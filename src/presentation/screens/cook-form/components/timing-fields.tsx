@@ -1,6 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { CookTiming } from '@domain/cooks/timing-problems';
 import type { SimilarityCriteria } from '@domain/planning/similar-cooks';
@@ -45,7 +44,6 @@ export function TimingFields({ form, criteria }: TimingFieldsProps): ReactElemen
   const { cookForm } = texts;
 
   async function planFromServingTime(): Promise<void> {
-    Keyboard.dismiss();
     const plannedStart = await openSheet<string>({
       title: cookForm.serving.title,
       renderContent: (closeSheet) => <ServingPlanner criteria={criteria} onConfirm={closeSheet} />,
