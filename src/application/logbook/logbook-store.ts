@@ -5,7 +5,7 @@ import { isLiveRecord } from '@domain/records/record';
 import type { RecordChanges, RecordSet } from '@domain/records/record-set';
 import { createFailure, createSuccess, type Result } from '@domain/result';
 import { createTaskQueue } from '@domain/system/task-queue';
-import { sortEntriesOldestFirst } from '@domain/timeline/timeline-entry';
+import { sortEntriesOldestFirst, type TimelineEntry } from '@domain/timeline/timeline-entry';
 
 import { applyChanges, EMPTY_RECORDS, type LogbookRecords } from './logbook-records';
 
@@ -42,19 +42,34 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
       set({ ...records, storageStatus: repository.getStatus() });
     }
 
+    async function readTimeline(cookId: string): Promise<TimelineEntry[]> {
+      return sortEntriesOldestFirst((await repository.loadTimeline(cookId)).filter(isLiveRecord));
+    }
+
+    async function loadLogbook(): Promise<void> {
+      const records = applyChanges(EMPTY_RECORDS, await repository.loadStartupRecords());
+      const timelines = new Map<string, TimelineEntry[]>();
+      for (const cookId of get().timelines.keys())
+        timelines.set(cookId, await readTimeline(cookId));
+      publishRecords({ ...records, timelines });
+    }
+
     async function loadTimeline(cookId: string): Promise<void> {
       if (get().timelines.has(cookId)) return;
-      const versions = await repository.loadTimeline(cookId);
-      const entries = sortEntriesOldestFirst(versions.filter(isLiveRecord));
+      const entries = await readTimeline(cookId);
       publishRecords({ timelines: new Map(get().timelines).set(cookId, entries) });
     }
 
     async function writeRecords(buildChanges: BuildChanges): Promise<WriteResult> {
+      const { revision } = repository.getStatus();
       let changes: RecordChanges;
       try {
         changes = await buildChanges(get(), repository.loadAllRecords);
         await repository.saveChanges(changes);
       } catch {
+        // A new revision means that storage may hold part of the write.
+        if (repository.getStatus().revision !== revision)
+          await loadLogbook().catch(() => undefined);
         return createFailure('write_failed');
       }
       publishRecords(applyChanges(get(), changes));
@@ -65,10 +80,7 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
       ...EMPTY_RECORDS,
       storageStatus: repository.getStatus(),
 
-      loadLogbook: () =>
-        enqueueTask(async () => {
-          publishRecords(applyChanges(EMPTY_RECORDS, await repository.loadStartupRecords()));
-        }),
+      loadLogbook: () => enqueueTask(loadLogbook),
 
       loadTimeline: (cookId) =>
         enqueueTask(() => loadTimeline(cookId)).then(createSuccess, () =>

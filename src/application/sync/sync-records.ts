@@ -42,20 +42,13 @@ function readAllRecords(logbook: LogbookStore): ReturnType<LogbookState['readAll
     });
 }
 
-/** A failed write can have stored some records, which a retry would then find already merged. */
-async function reloadLogbook(logbook: LogbookStore): Promise<void> {
-  const { timelines, loadLogbook, loadTimeline } = logbook.getState();
-  await Promise.allSettled([loadLogbook(), ...[...timelines.keys()].map(loadTimeline)]);
-}
-
 async function storePulledRecords(logbook: LogbookStore, records: RecordSet): Promise<void> {
   if (countRecords(records) === 0) return;
   const result = await logbook
     .getState()
     .writeRecords(async (_, loadAllRecords) => mergeRecords(await loadAllRecords(), records));
-  if (result.ok) return;
-  await reloadLogbook(logbook);
-  throw new SyncError('storage_failed', 'writeRecords failed for the pulled records');
+  if (!result.ok)
+    throw new SyncError('storage_failed', 'writeRecords failed for the pulled records');
 }
 
 /** Resolves to `null` when the storage epoch changed during the attempt. */
