@@ -80,6 +80,9 @@ export async function dragTouches(page, paths, { holdMs = 0, stepCount = 12 } = 
   await page.waitForTimeout(holdMs);
   for (let step = 1; step <= stepCount; step += 1)
     await dispatchTouches('touchMove', step / stepCount);
+  // A release at speed starts a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(150);
+  await dispatchTouches('touchMove', 1);
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await session.detach();
 }

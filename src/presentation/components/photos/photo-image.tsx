@@ -32,7 +32,7 @@ export function PhotoImage({ photoId, variant, style }: PhotoImageProps): ReactE
       )}
       {typeof uri === 'string' && (
         <Image
-          alt=""
+          accessibilityLabel=""
           source={{ uri }}
           recyclingKey={photoId}
           cachePolicy="memory"

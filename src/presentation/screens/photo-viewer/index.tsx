@@ -33,8 +33,9 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
 
   function followPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
+    // With Reduce Motion, translateY is already 0 when the release is reported.
+    if (released && pullDistance.get() > CLOSE_DISTANCE) scheduleOnRN(closeViewer);
     pullDistance.set(Math.max(0, translateY));
-    if (released && translateY > CLOSE_DISTANCE) scheduleOnRN(closeViewer);
   }
 
   const backdropStyle = useAnimatedStyle(() => ({

@@ -55,7 +55,10 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
       onSwipeableClose={() => setIsRevealed(false)}
       containerStyle={styles.container}
     >
-      <CookCard cook={cook} onComplete={completeCook} />
+      {/* The end of a swipe is not a press on the card. */}
+      <View pointerEvents={isRevealed ? 'none' : 'auto'}>
+        <CookCard cook={cook} onComplete={completeCook} />
+      </View>
     </Swipeable>
   );
 }

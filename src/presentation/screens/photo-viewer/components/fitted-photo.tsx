@@ -28,7 +28,8 @@ export function FittedPhoto({ photoId, label }: { photoId: string; label: string
 
   return (
     <Image
-      alt={label}
+      accessible
+      accessibilityLabel={label}
       source={uri === undefined ? null : { uri }}
       contentFit="contain"
       cachePolicy="memory"
