@@ -1,5 +1,4 @@
 import type { ApplicationCore } from '@application/application-core';
-import { reloadLogbook } from '@application/logbook/reload-logbook';
 import { deletePhotoFiles } from '@application/photos/photo-files';
 import { sumByteCounts } from '@domain/backup/archive-layout';
 import { BackupError } from '@domain/backup/backup-problem';
@@ -83,7 +82,6 @@ async function writeMergedRecords(
     return changes;
   });
   if (result.ok && report !== undefined) return report;
-  await reloadLogbook(logbook);
   throw new BackupError({ code: 'write_failed' });
 }
 
