@@ -12,10 +12,10 @@ import { useIsDark } from '@presentation/theme/use-theme';
 export type TourSubject = keyof typeof texts.tour.pages;
 
 const GRADIENTS: Record<TourSubject, { light: Gradient; dark: Gradient }> = {
-  cooks: { light: ['#FDE4D2', '#F8C39C'], dark: ['#4E2810', '#2A160C'] },
-  grills: { light: ['#E6EEDA', '#BFD3AE'], dark: ['#2C4029', '#172316'] },
-  recipes: { light: ['#FCEDC8', '#F3CD85'], dark: ['#524014', '#2A1F0B'] },
-  widgets: { light: ['#55697F', '#222E3E'], dark: ['#3A4A5E', '#151C27'] },
+  cooks: { light: ['#FDE4D2', '#F8C39C'], dark: ['#7A4420', '#4A2812'] },
+  grills: { light: ['#E6EEDA', '#BFD3AE'], dark: ['#4A6844', '#2C4029'] },
+  recipes: { light: ['#FCEDC8', '#F3CD85'], dark: ['#7A6020', '#4C3A13'] },
+  widgets: { light: ['#55697F', '#222E3E'], dark: ['#55697F', '#2C394B'] },
 };
 
 const ART_WIDTH = 320;
@@ -57,7 +57,7 @@ export function ArtPanel({ subject, children }: ArtPanelProps): ReactElement {
       {subject !== 'widgets' && <GrateLines opacity={isDark ? 0.04 : 0.2} />}
       <View
         onLayout={({ nativeEvent }) => setArtLayout(nativeEvent.layout)}
-        style={[styles.art, { width }, fitStyle]}
+        style={[styles.art, { width, gap: width / 16 }, fitStyle]}
       >
         {children}
       </View>
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  art: { position: 'absolute', gap: SPACING.lg },
+  art: { position: 'absolute' },
   unmeasured: { opacity: 0 },
 });

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { GrillIllustration } from '@presentation/components/art/grill-illustration';
-import { Row } from '@presentation/components/layout/stacks';
+import { GrillSummary } from '@presentation/components/grills/grill-summary';
 
+import { TiltedCard } from './tilted-card';
 import { EXAMPLE_KAMADO, EXAMPLE_OFFSET } from '../example-records';
 
 export function GrillsArt(): ReactElement {
   return (
-    <Row>
-      <GrillIllustration type={EXAMPLE_KAMADO.type} size={156} />
-      <GrillIllustration type={EXAMPLE_OFFSET.type} size={156} />
-    </Row>
+    <>
+      <TiltedCard degrees={2.5}>
+        <GrillSummary grill={EXAMPLE_KAMADO} usage={{ cookCount: 31, totalMinutes: 142 * 60 }} />
+      </TiltedCard>
+      <TiltedCard degrees={-2.5}>
+        <GrillSummary grill={EXAMPLE_OFFSET} usage={{ cookCount: 9, totalMinutes: 96 * 60 }} />
+      </TiltedCard>
+    </>
   );
 }

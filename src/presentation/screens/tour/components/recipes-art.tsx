@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FigureRow } from '@presentation/components/layout/figure-row';
+import { RecipeSummary } from '@presentation/components/recipes/recipe-summary';
 import { useFormatters } from '@presentation/hooks/use-formatters';
 import { texts } from '@presentation/i18n';
 
@@ -13,6 +14,9 @@ export function RecipesArt(): ReactElement {
   const labels = texts.tour.examples.recipeFigures;
   return (
     <>
+      <TiltedCard degrees={-2.5}>
+        <RecipeSummary recipe={EXAMPLE_RECIPE} />
+      </TiltedCard>
       <TiltedCard degrees={2}>
         <FigureRow
           figures={[
