@@ -11,15 +11,20 @@ export interface CookTotals {
   longestMinutes: number;
 }
 
+/** Returns the completed cooks whose `endAt` is at or after `start`, and before `end`. */
+export function listCooksEndedBetween(cooks: Iterable<Cook>, start: Date, end: Date): Cook[] {
+  const startInstant = start.toISOString();
+  const endInstant = end.toISOString();
+  return [...cooks].filter(
+    ({ status, endAt }) =>
+      status === 'completed' && endAt !== null && endAt >= startInstant && endAt < endInstant,
+  );
+}
+
 /** Returns the completed cooks whose `endAt` is in the local month that contains `date`. */
 export function listCooksEndedInMonth(cooks: Iterable<Cook>, date: Date): Cook[] {
   const monthStart = startOfMonth(date);
-  const firstInstant = monthStart.toISOString();
-  const nextMonthInstant = addMonths(monthStart, 1).toISOString();
-  return [...cooks].filter(
-    ({ status, endAt }) =>
-      status === 'completed' && endAt !== null && endAt >= firstInstant && endAt < nextMonthInstant,
-  );
+  return listCooksEndedBetween(cooks, monthStart, addMonths(monthStart, 1));
 }
 
 /** Leaves out every cook that has no duration. */
