@@ -5,7 +5,7 @@ export const QUICK_ACTION_NAMES = ['currentCook', 'newCook', 'newRecipe', 'stats
 
 export type QuickActionName = (typeof QUICK_ACTION_NAMES)[number];
 
-export interface QuickAction {
+interface QuickAction {
   name: QuickActionName;
   title: string;
   url: string;
