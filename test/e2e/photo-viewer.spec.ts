@@ -50,9 +50,15 @@ test('a double tap zooms in', async ({ page }) => {
   await expect.poll(() => getPhotoWidth(page)).toBeGreaterThan(600);
 });
 
-test('a swipe down returns to the cook', async ({ page }) => {
-  await dragTouches(page, [{ from: CENTER, to: getOffsetPoint(0, 250) }]);
+for (const reducedMotion of ['reduce', 'no-preference']) {
+  test.describe(`with reducedMotion "${reducedMotion}"`, () => {
+    test.use({ contextOptions: { reducedMotion } });
 
-  await expect(page.getByAltText('Photo 1 of 3')).toBeHidden();
-  await expect(getButton(page, 'Cook again')).toBeVisible();
-});
+    test('a swipe down returns to the cook', async ({ page }) => {
+      await dragTouches(page, [{ from: CENTER, to: getOffsetPoint(0, 250) }]);
+
+      await expect(page.getByAltText('Photo 1 of 3')).toBeHidden();
+      await expect(getButton(page, 'Cook again')).toBeVisible();
+    });
+  });
+}

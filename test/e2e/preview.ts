@@ -1,5 +1,8 @@
 import { expect, test as baseTest } from '@playwright/test';
 
+const FRAME_MS = 16;
+const RELEASE_DELAY_MS = 150;
+
 /** Fails a test when the page throws or logs an error. */
 export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
@@ -64,26 +67,30 @@ export async function addLibraryPhotos(page, files) {
 }
 
 /** Drags one finger along each of `paths`, which are `{ from: {x, y}, to: {x, y} }`. */
-export async function dragTouches(page, paths, { holdMs = 0, stepCount = 12 } = {}) {
+export async function dragTouches(page, paths, { holdMs = 0, stepCount = 24 } = {}) {
   const session = await page.context().newCDPSession(page);
-  const dispatchTouches = (type, progress) =>
+  const startTime = Date.now();
+  // Explicit timestamps give the drag the same velocity on a slow machine.
+  const dispatchTouches = (type, progress, elapsedMs) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: paths.map(({ from, to }, id) => ({
+      timestamp: (startTime + elapsedMs) / 1000,
+      touchPoints: (type === 'touchEnd' ? [] : paths).map(({ from, to }, id) => ({
         id,
         x: from.x + (to.x - from.x) * progress,
         y: from.y + (to.y - from.y) * progress,
       })),
     });
 
-  await dispatchTouches('touchStart', 0);
+  await dispatchTouches('touchStart', 0, 0);
   await page.waitForTimeout(holdMs);
-  for (let step = 1; step <= stepCount; step += 1)
-    await dispatchTouches('touchMove', step / stepCount);
+  for (let step = 1; step <= stepCount; step += 1) {
+    // A finger accelerates from rest, and a pan reads its direction from those first moves.
+    await dispatchTouches('touchMove', (step / stepCount) ** 2, holdMs + step * FRAME_MS);
+  }
   // A release at speed starts a fling, and Chromium spends the next tap on stopping it.
-  await page.waitForTimeout(150);
-  await dispatchTouches('touchMove', 1);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await page.waitForTimeout(RELEASE_DELAY_MS);
+  await dispatchTouches('touchEnd', 1, holdMs + stepCount * FRAME_MS + RELEASE_DELAY_MS);
   await session.detach();
 }
 

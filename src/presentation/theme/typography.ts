@@ -23,7 +23,7 @@ interface TextVariantStyle {
 
 const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export const TEXT_VARIANTS = {
+const TEXT_VARIANTS = {
   timerLarge: { size: 52, lineHeight: 60, weight: 800, maxScale: 1.1, style: TABULAR_FIGURES },
   timer: { size: 38, lineHeight: 44, weight: 800, maxScale: 1.3, style: TABULAR_FIGURES },
   screenTitle: { size: 30, lineHeight: 36, weight: 800, maxScale: 1.3 },

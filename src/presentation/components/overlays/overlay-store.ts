@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-export interface SheetOptions<Value> {
+interface SheetOptions<Value> {
   title: string;
   message?: string | undefined;
   /** `false` for work in progress: only the content's `closeSheet` ends the sheet. */

@@ -2,7 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
@@ -24,6 +28,7 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
+  const isMotionReduced = useReducedMotion();
   const pullDistance = useSharedValue(0);
 
   // The gallery reports a released pull on every frame of its return.
@@ -31,11 +36,16 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
     if (navigation.isFocused()) navigation.goBack();
   }
 
+  // A drag that starts sideways or very fast is reported as a pan or a swipe, not as a pull.
+  function endDrag(isDownward: boolean): void {
+    if (isDownward && galleryRef.current?.getState().scale === 1) closeViewer();
+  }
+
   function followPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
-    // With Reduce Motion, translateY is already 0 when the release is reported.
-    if (released && pullDistance.get() > CLOSE_DISTANCE) scheduleOnRN(closeViewer);
-    pullDistance.set(Math.max(0, translateY));
+    // With Reduce Motion the photo returns at once, and the gallery reports no release.
+    if (translateY > CLOSE_DISTANCE && (released || isMotionReduced)) scheduleOnRN(closeViewer);
+    if (!isMotionReduced) pullDistance.set(Math.max(0, translateY));
   }
 
   const backdropStyle = useAnimatedStyle(() => ({
@@ -62,6 +72,10 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
         tapOnEdgeToItem={false}
         onIndexChange={setIndex}
         onVerticalPull={followPull}
+        onSwipe={(direction) => endDrag(direction === 'down')}
+        onPanEnd={({ translationX, translationY }) =>
+          endDrag(translationY > Math.max(CLOSE_DISTANCE, Math.abs(translationX)))
+        }
       />
       <View style={[styles.closeButton, { top: insets.top + SPACING.md }]}>
         <IconButton variant="media" icon="close" label={texts.common.close} onPress={closeViewer} />
