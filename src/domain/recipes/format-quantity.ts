@@ -27,6 +27,7 @@ export function scaleQuantity(
 ): number {
   if (factor === 1) return quantity;
   const scaledQuantity = quantity * factor;
+  if (unit === 'pinch') return Math.max(1, Math.round(scaledQuantity));
   if (scaledQuantity >= 100) return Math.round(scaledQuantity);
   if (METRIC_UNITS.includes(unit)) return Number(scaledQuantity.toPrecision(3));
   if (scaledQuantity < SMALLEST_SPOON * 0.75) return Number(scaledQuantity.toPrecision(1));

@@ -13,7 +13,7 @@ export const recipes = {
   noMatch: {
     title: 'No matching recipes',
     message: 'Try another name, or fewer letters.',
-    action: 'Clear search',
+    action: 'Show all recipes',
   },
   notFound: {
     title: 'Recipe not found',

@@ -68,6 +68,8 @@ export function RecipesScreen(): ReactElement {
         </ScrollContent>
       ) : (
         <CardList
+          // A search starts at the top, wherever the full list was scrolled to.
+          key={query === '' ? 'all' : 'matches'}
           data={matches}
           keyExtractor={(recipe) => recipe.id}
           renderItem={({ item }) => <RecipeCard recipe={item} />}

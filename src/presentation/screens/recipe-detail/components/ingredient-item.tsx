@@ -8,7 +8,6 @@ import { Icon } from '@presentation/components/art/icon';
 import { Pressable } from '@presentation/components/controls/pressable';
 import { getCardStyle } from '@presentation/components/layout/card';
 import { Row } from '@presentation/components/layout/stacks';
-import { Tag } from '@presentation/components/text/tag';
 import { Text } from '@presentation/components/text/text';
 import { useApplication } from '@presentation/hooks/use-application';
 import { useIsLargeText } from '@presentation/hooks/use-font-scale';
@@ -71,7 +70,7 @@ export function IngredientItem({ ingredient, scaleFactor }: IngredientItemProps)
         >
           {ingredient.name}
         </Text>
-        {amountText !== '' && <Tag label={amountText} />}
+        {amountText !== '' && (<View style={styles.amount}><Text weight={700} color="primary">{amountText}</Text></View>)}
       </Row>
     </Pressable>
   );
@@ -101,5 +100,7 @@ const useStyles = createStylesHook((colors) => ({
   content: { flex: 1, justifyContent: 'space-between' },
   stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
   name: { flexShrink: 1 },
+  // Larger than a Tag, in which a fraction's digits are too small to read at the grill.
+  amount: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: SPACING.sm, backgroundColor: colors.primaryTint },
   checkedName: { textDecorationLine: 'line-through' },
 }));
