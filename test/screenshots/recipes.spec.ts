@@ -1,5 +1,5 @@
 import { captureStates } from './capture';
-import { getButton, getField, openTab } from '../e2e/preview';
+import { getButton, getField, getVisibleText, openTab } from '../e2e/preview';
 
 const PASTED_LIST = `For the rub:
 • 1/3 cup brown sugar
@@ -42,9 +42,15 @@ captureStates('recipes', 'dataset=sample', async (page, capture) => {
   await scrollToTop(getHeading(page, 'Steps'));
   await capture('recipe-form-steps');
   await getButton(page, 'Close').tap();
+  await getButton(page, /^Game night wings/).tap();
+  await getButton(page, /Jerk wings/).tap();
   await getButton(page, 'More actions').tap();
   await getButton(page, 'Delete recipe').tap();
   await capture('recipe-delete');
+  await getButton(page, 'Delete').tap();
+  await getVisibleText(page, 'Recipe deleted').waitFor();
+  await getButton(page, 'Back').tap();
+  await capture('recipe-not-found');
 });
 
 captureStates('new recipe', 'dataset=empty', async (page, capture) => {

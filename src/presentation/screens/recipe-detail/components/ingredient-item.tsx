@@ -70,7 +70,13 @@ export function IngredientItem({ ingredient, scaleFactor }: IngredientItemProps)
         >
           {ingredient.name}
         </Text>
-        {amountText !== '' && (<View style={styles.amount}><Text weight={700} color="primary">{amountText}</Text></View>)}
+        {amountText !== '' && (
+          <View style={styles.amount}>
+            <Text weight={700} color="primary">
+              {amountText}
+            </Text>
+          </View>
+        )}
       </Row>
     </Pressable>
   );
@@ -101,6 +107,11 @@ const useStyles = createStylesHook((colors) => ({
   stackedContent: { flexDirection: 'column', alignItems: 'flex-start' },
   name: { flexShrink: 1 },
   // Larger than a Tag, in which a fraction's digits are too small to read at the grill.
-  amount: { paddingHorizontal: 10, paddingVertical: 2, borderRadius: SPACING.sm, backgroundColor: colors.primaryTint },
+  amount: {
+    paddingHorizontal: 10,
+    paddingVertical: 2,
+    borderRadius: SPACING.sm,
+    backgroundColor: colors.primaryTint,
+  },
   checkedName: { textDecorationLine: 'line-through' },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { INGREDIENT_UNITS } from '@domain/recipes/recipe';
 import { IconButton } from '@presentation/components/controls/icon-button';
@@ -7,10 +7,11 @@ import { createOptions } from '@presentation/components/controls/option';
 import { FieldRow } from '@presentation/components/forms/field-row';
 import { PickerField } from '@presentation/components/forms/picker-field';
 import { TextField } from '@presentation/components/forms/text-field';
-import { Card } from '@presentation/components/layout/card';
+import { getCardStyle } from '@presentation/components/layout/card';
 import { Column } from '@presentation/components/layout/stacks';
 import { texts } from '@presentation/i18n';
 import { SPACING } from '@presentation/theme/metrics';
+import { createStylesHook } from '@presentation/theme/use-theme';
 
 import type { IngredientValues } from '../recipe-values';
 
@@ -35,9 +36,10 @@ export function IngredientRow({
   onChange,
   onRemove,
 }: IngredientRowProps): ReactElement {
+  const styles = useStyles();
   const labels = texts.recipes.form;
   return (
-    <Card style={styles.card}>
+    <View style={styles.card}>
       <Column gap="sm" style={styles.fields}>
         <TextField
           isLabelHidden
@@ -74,11 +76,16 @@ export function IngredientRow({
         label={labels.removeIngredient(rowNumber)}
         onPress={() => onRemove(row.key)}
       />
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: SPACING.sm, paddingRight: 0 },
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    ...getCardStyle(colors),
+    flexDirection: 'row',
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.sm,
+  },
   fields: { flex: 1 },
-});
+}));

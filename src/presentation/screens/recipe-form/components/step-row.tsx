@@ -1,15 +1,16 @@
 import { createContext, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Icon } from '@presentation/components/art/icon';
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { TextField } from '@presentation/components/forms/text-field';
-import { Card } from '@presentation/components/layout/card';
+import { getCardStyle } from '@presentation/components/layout/card';
 import { StepBadge } from '@presentation/components/recipes/step-badge';
 import { useRequiredContext } from '@presentation/hooks/use-required-context';
 import { texts } from '@presentation/i18n';
 import { CONTROL_SIZES, SPACING } from '@presentation/theme/metrics';
+import { createStylesHook } from '@presentation/theme/use-theme';
 
 import type { StepValues } from '../recipe-values';
 
@@ -33,6 +34,7 @@ const MOVE_UP_ACTION = { name: 'moveUp', label: texts.recipes.form.moveUp };
 const MOVE_DOWN_ACTION = { name: 'moveDown', label: texts.recipes.form.moveDown };
 
 export function StepRow({ rowKey }: { rowKey: string }): ReactElement | null {
+  const styles = useStyles();
   const { rows, addedKey, getError, onChange, onMove, onRemove } =
     useRequiredContext(StepEditorContext);
   const index = rows.findIndex(({ key }) => key === rowKey);
@@ -47,7 +49,7 @@ export function StepRow({ rowKey }: { rowKey: string }): ReactElement | null {
   ];
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.card}>
       <Sortable.Handle>
         <View
           accessible
@@ -80,17 +82,17 @@ export function StepRow({ rowKey }: { rowKey: string }): ReactElement | null {
         label={labels.removeStep(stepNumber)}
         onPress={() => onRemove(row.key)}
       />
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: SPACING.sm },
+const useStyles = createStylesHook((colors) => ({
+  card: { ...getCardStyle(colors), flexDirection: 'row', paddingVertical: SPACING.sm },
   handle: {
-    width: CONTROL_SIZES.button,
+    width: CONTROL_SIZES.touchTarget,
     alignItems: 'center',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   field: { flex: 1 },
-});
+}));
