@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Without it, Android can deliver a "Remind me" timer up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icons/ember/android-foreground.png',
       backgroundImage: './assets/icons/ember/android-background.png',
