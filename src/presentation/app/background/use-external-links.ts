@@ -31,18 +31,12 @@ export function useExternalLinks(): void {
   const { services, logbook } = useApplication();
   const navigation = use(NavigationContainerRefContext);
   const overlayStore = useOverlayStore();
-  const { confirmAction } = useOverlays();
+  const { confirmDiscard } = useOverlays();
 
   /** Resolves to whether no sheet remains open. */
   async function closeSheets(): Promise<boolean> {
-    if (overlayStore.getState().sheets.length === 0) return true;
-    const {
-      title,
-      message,
-      confirm: confirmLabel,
-      cancel: cancelLabel,
-    } = texts.launcher.leaveSheet;
-    if (!(await confirmAction({ title, message, confirmLabel, cancelLabel }))) return false;
+    const hasChanges = overlayStore.getState().changedSheetIds.length > 0;
+    if (hasChanges && !(await confirmDiscard())) return false;
     for (const sheet of overlayStore.getState().sheets) sheet.closeSheet();
     return true;
   }

@@ -28,6 +28,9 @@ export interface ToastOptions {
 export interface OverlayState {
   /** Bottom first. */
   sheets: OpenSheet[];
+  /** The sheets that hold unsaved input. */
+  changedSheetIds: number[];
+  setSheetChanges: (id: number, hasChanges: boolean) => void;
   toast: (ToastOptions & { id: number }) | null;
   /** Resolves with the value passed to `closeSheet`, or `undefined` when it is dismissed. */
   openSheet: <Value>(options: SheetOptions<Value>) => Promise<Value | undefined>;
@@ -42,7 +45,14 @@ export function createOverlayStore(): OverlayStore {
 
   return createStore<OverlayState>((set) => ({
     sheets: [],
+    changedSheetIds: [],
     toast: null,
+
+    setSheetChanges: (id, hasChanges) =>
+      set(({ changedSheetIds }) => {
+        const otherIds = changedSheetIds.filter((changedId) => changedId !== id);
+        return { changedSheetIds: hasChanges ? [...otherIds, id] : otherIds };
+      }),
 
     openSheet<Value>({ title, message, isDismissible = true, renderContent }: SheetOptions<Value>) {
       lastId += 1;

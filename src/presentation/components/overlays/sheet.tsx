@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -22,7 +22,7 @@ import { createStylesHook } from '@presentation/theme/use-theme';
 
 import type { OpenSheet } from './overlay-store';
 import { getSheetSurfaceStyle, SheetHeader } from './sheet-header';
-import { useOverlays } from './use-overlays';
+import { useOverlays, useOverlayStore } from './use-overlays';
 import { SheetGuardContext } from './use-sheet-guard';
 
 const DISMISS_DISTANCE = 80;
@@ -33,10 +33,15 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
   const { confirmDiscard } = useOverlays();
   const keyboard = useReanimatedKeyboardAnimation();
   const dragOffset = useSharedValue(0);
-  const [hasChanges, setHasChanges] = useState(false);
+  const overlayStore = useOverlayStore();
+
+  function setHasChanges(hasChanges: boolean): void {
+    overlayStore.getState().setSheetChanges(sheet.id, hasChanges);
+  }
 
   async function dismissSheet(): Promise<void> {
     if (!sheet.isDismissible) return;
+    const hasChanges = overlayStore.getState().changedSheetIds.includes(sheet.id);
     if (!hasChanges || (await confirmDiscard())) sheet.closeSheet();
   }
 

@@ -5,5 +5,9 @@ export const SheetGuardContext = createContext<((hasChanges: boolean) => void) |
 /** Call it in a sheet's content: while `hasChanges`, dismissing the sheet asks first. */
 export function useSheetGuard(hasChanges: boolean): void {
   const setHasChanges = use(SheetGuardContext);
-  useEffect(() => setHasChanges?.(hasChanges), [hasChanges, setHasChanges]);
+  useEffect(() => {
+    if (!hasChanges) return undefined;
+    setHasChanges?.(true);
+    return () => setHasChanges?.(false);
+  }, [hasChanges, setHasChanges]);
 }

@@ -5,12 +5,6 @@ export const launcher = {
     newRecipe: 'New recipe',
     stats: 'Stats',
   },
-  leaveSheet: {
-    title: 'Leave this for now?',
-    message: "Anything you typed in the open panel won't be saved.",
-    confirm: 'Leave',
-    cancel: 'Stay here',
-  },
   appIcon: 'App icon',
   iconNames: {
     ember: 'Ember',

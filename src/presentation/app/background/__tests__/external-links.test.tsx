@@ -175,18 +175,27 @@ describe('over an open sheet', () => {
     await openUrl(services, url);
   }
 
-  test('"Stay here" keeps the typed text', async () => {
+  test('"Keep editing" keeps the typed text', async () => {
     await openUrlOverSheet('emberlog://stats');
 
-    await pressButton('Stay here');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Minutes from now')).toHaveDisplayValue('90');
   });
 
-  test('"Leave" closes the sheet and opens the link', async () => {
+  test('"Discard" closes the sheet and opens the link', async () => {
     await openUrlOverSheet('emberlog://stats');
 
-    await pressButton('Leave');
+    await pressButton('Discard');
+
+    expect(await findSelectedTab('Stats')).toBeOnTheScreen();
+  });
+
+  test('a sheet without typed text closes with no question', async () => {
+    const services = await launchWithUrl('emberlog://cooks/current');
+    await pressButton('More actions');
+
+    await openUrl(services, 'emberlog://stats');
 
     expect(await findSelectedTab('Stats')).toBeOnTheScreen();
   });
