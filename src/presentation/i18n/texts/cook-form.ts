@@ -52,12 +52,7 @@ export const cookForm = {
     restTime: 'Rest time',
     hours: (label: string) => `${label}, hours`,
     minutes: (label: string) => `${label}, minutes`,
-    suggestions: {
-      similar: (duration: string) => `Similar ${duration}`,
-      shortest: (duration: string) => `Shortest ${duration}`,
-      longest: (duration: string) => `Longest ${duration}`,
-      recipe: (duration: string) => `Recipe ${duration}`,
-    },
+    suggestions: { similar: 'Similar', shortest: 'Shortest', longest: 'Longest', recipe: 'Recipe' },
     start: 'Start cooking',
     offTheGrill: (time: string) => `Off the grill at ${time} to rest`,
     pastStart: {

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
 import type { SimilarCooksSummary, SimilarityCriteria } from '@domain/planning/similar-cooks';
-import { Chip } from '@presentation/components/controls/chip';
+import { Pressable } from '@presentation/components/controls/pressable';
 import { useSimilarCooks } from '@presentation/components/cooks/use-similar-cooks';
 import { useSimilarCooksText } from '@presentation/components/cooks/use-similar-cooks-text';
 import { Row } from '@presentation/components/layout/stacks';
+import { Text } from '@presentation/components/text/text';
 import { useLogbook } from '@presentation/hooks/use-application';
 import { texts } from '@presentation/i18n';
 import { formatTotalDuration } from '@presentation/i18n/format-duration';
+import { RADII, SPACING } from '@presentation/theme/metrics';
+import { createStylesHook } from '@presentation/theme/use-theme';
 
 import { FieldHint } from './field-hint';
 
@@ -29,6 +32,31 @@ function listSimilarSuggestions(summary: SimilarCooksSummary | null): Suggestion
     { source: 'shortest', minutes: minMinutes },
     { source: 'longest', minutes: maxMinutes },
   ];
+}
+
+function SuggestionButton({
+  source,
+  minutes,
+  onPress,
+}: Suggestion & { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const sourceText = texts.cookForm.serving.suggestions[source];
+  const durationText = formatTotalDuration(minutes);
+  return (
+    <Pressable
+      role="button"
+      label={`${sourceText} ${durationText}`}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Text variant="caption" color="textMuted">
+        {sourceText}
+      </Text>
+      <Text variant="label" color="primary">
+        {durationText}
+      </Text>
+    </Pressable>
+  );
 }
 
 /** The cook times of similar cooks and of the linked recipe, each one tap away. */
@@ -53,9 +81,10 @@ export function CookTimeSuggestions({
       <FieldHint text={similarCooksText} />
       <Row isWrapping>
         {suggestions.map(({ source, minutes }) => (
-          <Chip
+          <SuggestionButton
             key={source}
-            label={texts.cookForm.serving.suggestions[source](formatTotalDuration(minutes))}
+            source={source}
+            minutes={minutes}
             onPress={() => onSelect(minutes)}
           />
         ))}
@@ -63,3 +92,16 @@ export function CookTimeSuggestions({
     </>
   );
 }
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { FieldFrame } from '@presentation/components/forms/field-frame';
-import { FieldRow } from '@presentation/components/forms/field-row';
 import { TextField } from '@presentation/components/forms/text-field';
 import type { Form } from '@presentation/components/forms/use-form';
+import { Row } from '@presentation/components/layout/stacks';
 import { texts } from '@presentation/i18n';
 
 import type { ServingValues } from '../serving-schema';
@@ -18,11 +18,12 @@ export function DurationField({ form, name, label }: DurationFieldProps): ReactE
   const { value, error, onChange } = form.bindField(name);
   return (
     <FieldFrame label={label} error={error}>
-      <FieldRow>
+      <Row style={{ alignItems: 'flex-start' }}>
         {(['hours', 'minutes'] as const).map((part) => (
           <TextField
             key={part}
             isLabelHidden
+            style={{ flex: 1 }}
             label={texts.cookForm.serving[part](label)}
             keyboard="decimal"
             suffix={texts.common.units[part]}
@@ -31,7 +32,7 @@ export function DurationField({ form, name, label }: DurationFieldProps): ReactE
             onChange={(text) => onChange({ ...value, [part]: text })}
           />
         ))}
-      </FieldRow>
+      </Row>
     </FieldFrame>
   );
 }
