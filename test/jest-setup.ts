@@ -18,3 +18,12 @@ setUpTests();
 
 // Jest has no layout, and a dropdown opens only after it has measured its field.
 View.prototype.measureInWindow = (callback) => callback(16, 100, 358, 50);
+
+// Reanimated warns about two calls inside react-native-sortables: one passes a dependency array,
+// and one needs the native tag of a scroll view, which Jest's views lack.
+const SORTABLES_WARNING =
+  /Dependencies should only be used on the web|not initialized in useScrollOffset/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!SORTABLES_WARNING.test(message)) printWarning(message, ...details);
+};

@@ -1,5 +1,7 @@
 import { type ComponentRef, createContext } from 'react';
 import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { AnimatedRef } from 'react-native-reanimated';
 
 export interface InvalidField {
   view: ComponentRef<typeof View>;
@@ -9,6 +11,8 @@ export interface InvalidField {
 interface FormServices {
   /** Lets Save scroll to the field. Returns the unregister function. */
   registerInvalidField: (field: InvalidField) => () => void;
+  /** Lets a dragged row scroll the form. */
+  scrollRef: AnimatedRef<KeyboardAwareScrollViewRef>;
   /** Holds Save back while a field is still producing its value. */
   setIsBusy: (isBusy: boolean) => void;
 }

@@ -11,6 +11,7 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@presentation/components/controls/button';
@@ -46,7 +47,7 @@ async function findFirstField(
 /** A form under a header with Close and Save. Save scrolls to the first error and announces it. */
 export function FormScreen({ title, form, children }: FormScreenProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.section;
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const contentRef = useRef<ViewInstance>(null);
   const invalidFieldsRef = useRef(new Set<InvalidField>());
   const [isBusy, setIsBusy] = useState(false);
@@ -63,7 +64,7 @@ export function FormScreen({ title, form, children }: FormScreenProps): ReactEle
       scrollRef.current?.scrollTo({ y: Math.max(0, field.top - SPACING.lg) });
       AccessibilityInfo.announceForAccessibility(field.error);
     });
-  }, [form.submitCount]);
+  }, [form.submitCount, scrollRef]);
 
   const saveButton = (
     <Button
@@ -83,7 +84,9 @@ export function FormScreen({ title, form, children }: FormScreenProps): ReactEle
         keyboardDismissMode="interactive"
       >
         <View ref={contentRef} collapsable={false} style={[CONTENT_STYLE, { paddingBottom }]}>
-          <FormContext value={{ registerInvalidField, setIsBusy }}>{children}</FormContext>
+          <FormContext value={{ registerInvalidField, scrollRef, setIsBusy }}>
+            {children}
+          </FormContext>
         </View>
       </KeyboardAwareScrollView>
     </Screen>

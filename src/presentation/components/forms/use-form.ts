@@ -50,6 +50,13 @@ export function useForm<Values extends object, Fields>({
     onSubmit: async (values) => onSubmit(schema.parse(values), values),
   });
   const errors = formik.submitCount > 0 ? listErrors(schema, formik.values) : {};
+  const { setValues: replaceValues } = formik;
+
+  const setValues: Form<Values>['setValues'] = (changes) =>
+    void replaceValues((values) => ({
+      ...values,
+      ...(typeof changes === 'function' ? changes(values) : changes),
+    }));
 
   return {
     values: formik.values,
@@ -57,11 +64,7 @@ export function useForm<Values extends object, Fields>({
     isSubmitting: formik.isSubmitting,
     submitCount: formik.submitCount,
 
-    setValues: (changes) =>
-      void formik.setValues((values) => ({
-        ...values,
-        ...(typeof changes === 'function' ? changes(values) : changes),
-      })),
+    setValues,
 
     getError: (path) => errors[path],
 

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { buildRecipe } from '@test/builders';
 import {
@@ -10,9 +9,6 @@ import {
   readStoredRecords,
   renderApp,
 } from '@test/render-app';
-
-// react-native-sortables passes dependency arrays, for which Reanimated logs a warning on native.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const STEPS = [
   { order: 0, text: 'Dry' },

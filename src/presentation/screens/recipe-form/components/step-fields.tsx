@@ -4,11 +4,13 @@ import Sortable from 'react-native-sortables';
 
 import { MAX_STEP_COUNT } from '@domain/recipes/recipe';
 import { Button } from '@presentation/components/controls/button';
+import { FormContext } from '@presentation/components/forms/form-context';
 import type { Form } from '@presentation/components/forms/use-form';
 import { Column } from '@presentation/components/layout/stacks';
 import { useOverlays } from '@presentation/components/overlays/use-overlays';
 import { SectionHeader } from '@presentation/components/text/section-header';
 import { useApplication } from '@presentation/hooks/use-application';
+import { useRequiredContext } from '@presentation/hooks/use-required-context';
 import { texts } from '@presentation/i18n';
 import { SPACING } from '@presentation/theme/metrics';
 
@@ -18,6 +20,7 @@ import { StepEditorContext, StepRow } from './step-row';
 export function StepFields({ form }: { form: Form<RecipeValues> }): ReactElement {
   const { idGenerator, haptics } = useApplication().services;
   const { showToast } = useOverlays();
+  const { scrollRef } = useRequiredContext(FormContext);
   const [addedKey, setAddedKey] = useState<string>();
   const { setValues } = form;
   const rows = form.values.steps;
@@ -71,6 +74,7 @@ export function StepFields({ form }: { form: Form<RecipeValues> }): ReactElement
           <Sortable.Grid
             customHandle
             data={rows}
+            scrollableRef={scrollRef}
             rowGap={SPACING.sm}
             overDrag="vertical"
             dragActivationDelay={0}
