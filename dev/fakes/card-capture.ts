@@ -32,9 +32,10 @@ async function createStandaloneHtml(element: HTMLElement): Promise<string> {
 async function createSvgImage(element: HTMLElement, size: ImageSize): Promise<HTMLImageElement> {
   // The computed size has fractions, and ignores the transforms of ancestors.
   const { width, height } = getComputedStyle(element);
+  const html = await createStandaloneHtml(element);
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}"
     viewBox="0 0 ${parseFloat(width)} ${parseFloat(height)}" preserveAspectRatio="none">
-    <foreignObject width="100%" height="100%">${await createStandaloneHtml(element)}</foreignObject>
+    <foreignObject width="100%" height="100%" overflow="visible">${html}</foreignObject>
   </svg>`;
   const image = new Image();
   // A blob URL would taint the canvas.

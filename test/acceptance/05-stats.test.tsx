@@ -34,7 +34,7 @@ test('Stats: cooks of 60, 120 and 180 min give count 3, total 6 h, average 2 h, 
   }
 });
 
-test('a cook across the clock change shows 13 h in November', async () => {
+test('a cook across the clock change is listed under October and counts 13 h in November', async () => {
   const cook = buildCook({
     startAt: '2026-10-31T22:00:00-04:00',
     endAt: '2026-11-01T10:00:00-05:00',
@@ -43,6 +43,8 @@ test('a cook across the clock change shows 13 h in November', async () => {
   await openStats([cook], { now: new Date('2026-11-02T12:00') });
 
   expect(screen.getByLabelText('Total time: 13 h')).toBeOnTheScreen();
+  await openTab('Cooks');
+  expect(screen.getByRole('heading', { name: 'October 2026' })).toBeOnTheScreen();
 });
 
 describe('the month selector', () => {

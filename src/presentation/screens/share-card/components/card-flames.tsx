@@ -48,4 +48,4 @@ export function CardFlames({ color }: { color: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ flames: { position: 'absolute', left: 0, bottom: 0 } });
+const styles = StyleSheet.create({ flames: { position: 'absolute', left: 0, bottom: -1 } });

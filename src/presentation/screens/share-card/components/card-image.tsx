@@ -42,7 +42,7 @@ export function CardImage({ ref, content, photo, design }: CardImageProps): Reac
       <LinearGradient
         colors={palette.gradient}
         locations={[0, TEXT_AREA_START, 1]}
-        style={StyleSheet.absoluteFill}
+        style={styles.background}
       />
       {design.format === 'story' && <CardFlames color={palette.flames} />}
       <View style={[styles.frame, { borderRadius: convertToPoints(54) }]}>
@@ -74,6 +74,8 @@ export function CardImage({ ref, content, photo, design }: CardImageProps): Reac
 }
 
 const styles = StyleSheet.create({
+  // It overhangs, since rounding at a fractional density can leave an edge pixel transparent.
+  background: { position: 'absolute', inset: -1 },
   frame: { flex: 1, overflow: 'hidden', backgroundColor: 'rgba(0, 0, 0, 0.18)' },
   fill: { flex: 1 },
 });
