@@ -5,7 +5,7 @@ export interface CapturableView {
   readonly nodeType: number;
 }
 
-export interface CaptureRequest extends ImageSize {
+interface CaptureRequest extends ImageSize {
   fileName: string;
 }
 
