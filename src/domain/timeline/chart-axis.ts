@@ -6,7 +6,7 @@ export interface Axis {
   ticks: number[];
 }
 
-const MAX_TICK_INTERVAL_COUNT = 4;
+const MAX_TICK_COUNT = 6;
 const DEGREE_STEPS = [5, 10, 20, 25, 50, 100, 200];
 const MINUTE_STEPS = [5, 10, 15, 30, 60, 120, 180, 240, 360, 480, 720];
 const MIN_DEGREE_SPAN = 20;
@@ -16,7 +16,7 @@ const DEGREE_MARGIN_RATIO = 0.08;
 
 /** Past the largest of `steps`, the step is a multiple of `largeStepUnit`. */
 function createAxis(min: number, max: number, steps: number[], largeStepUnit: number): Axis {
-  const minStep = (max - min) / (MAX_TICK_INTERVAL_COUNT + 1);
+  const minStep = (max - min) / MAX_TICK_COUNT;
   const step =
     steps.find((candidate) => candidate > minStep) ??
     (Math.floor(minStep / largeStepUnit) + 1) * largeStepUnit;

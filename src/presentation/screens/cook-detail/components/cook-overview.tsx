@@ -15,6 +15,7 @@ import { useFormatters } from '@presentation/hooks/use-formatters';
 import { useNow } from '@presentation/hooks/use-now';
 import { texts } from '@presentation/i18n';
 import type { Formatters } from '@presentation/i18n/formatters';
+import { CONTROL_SIZES, SPACING } from '@presentation/theme/metrics';
 
 import { CookTags } from './cook-tags';
 
@@ -76,5 +77,6 @@ export function CookOverview({ cook, accessory }: CookOverviewProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  statusRow: { minHeight: 44, marginTop: -10, justifyContent: 'space-between' },
+  // As tall as the rating stars, so that the title has the same position in every state.
+ statusRow: { minHeight: CONTROL_SIZES.touchTarget, marginTop: -SPACING.sm, rowGap: 0, alignContent: 'center', justifyContent: 'space-between' },
 });

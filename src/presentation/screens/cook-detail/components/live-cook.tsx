@@ -22,7 +22,7 @@ import { TimelineSection } from './timeline/timeline-section';
 import { useEntryActions } from '../hooks/use-entry-actions';
 import { useTimeline } from '../hooks/use-timeline';
 import { ENTRY_ICONS } from './timeline/entry-display';
-import { EventChips } from './timeline/event-chips';
+import { EventButtons } from './timeline/event-buttons';
 import { type CookViewProps, useHeaderActions } from '../hooks/use-header-actions';
 
 export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
@@ -54,10 +54,10 @@ export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
           )}
         </LiveBanner>
         <LatestReadings timeline={timeline} targetTempC={cook.targetTempC} />
+        <EventButtons cook={cook} />
         {timeline.status === 'loaded' && (
           <TemperatureChart cook={cook} entries={timeline.entries} />
         )}
-        <EventChips cook={cook} />
         <RemindMe cookId={cook.id} />
         <NextTimeNotice sourceCookId={cook.sourceCookId} />
         <TimelineSection cook={cook} timeline={timeline} />

@@ -18,7 +18,7 @@ import { PLOT_INSETS } from './chart-plot';
 import { getChartSummary } from './chart-summary';
 import { InteractiveChart } from './interactive-chart';
 
-const PLOT_HEIGHT = 136;
+const PLOT_HEIGHT = 140;
 const CARD_BORDER_WIDTH = 1;
 
 interface TemperatureChartProps {
@@ -70,6 +70,5 @@ export function TemperatureChart({ cook, entries }: TemperatureChartProps): Reac
 
 const useStyles = createStylesHook((colors) => ({
   card: { ...getCardStyle(colors), paddingVertical: SPACING.sm },
-  // Equals the height of the chart, so the event chips stay in place after the first reading.
-  emptyCard: { minHeight: 210, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
+  emptyCard: { alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xxl },
 }));
