@@ -54,6 +54,7 @@ test('a recipe is planned, cooked, rated and cooked again', async ({ page }) => 
     await getButton(page, 'Set planned time').tap();
     await getButton(page, 'Save').tap();
     await getButton(page, 'Not now').tap();
+    await getButton(page, /^Sunday brisket, Planned/).tap();
     await expect(getVisibleText(page, 'The offset · Sun, Jul 18, 5:00 AM')).toBeVisible();
   });
 
@@ -94,7 +95,9 @@ test('a recipe is planned, cooked, rated and cooked again', async ({ page }) => 
 test.describe('the chart', () => {
   test.beforeEach(({ page }) => openPreview(page, 'dataset=sample&link=emberlog://cooks/current'));
 
-  test('a horizontal drag reads out the nearest reading until the finger lifts', async ({ page }) => {
+  test('a horizontal drag reads out the nearest reading until the finger lifts', async ({
+    page,
+  }) => {
     const chart = getChart(page);
     const from = await getCenter(chart);
     const to = { x: (await chart.boundingBox()).x + 85, y: from.y };

@@ -81,3 +81,44 @@ captureStates('missing cook', 'dataset=sample&link=emberlog://cooks/0', async (p
   await getVisibleText(page, "This cook isn't here").waitFor();
   await capture('cook-not-found');
 });
+
+/** Runs in the page. Extends the brisket's stored timeline to 2,000 readings over 26 hours. */
+async function storeLongTimeline() {
+  const awaitRequest = (request) =>
+    new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+  const database = await awaitRequest(indexedDB.open('emberlog-records'));
+  const store = database.transaction('items', 'readwrite').objectStore('items');
+  const values = await awaitRequest(store.getAll());
+  const entries = JSON.parse(values.find((value) => value.includes('Butcher paper with tallow')));
+  const firstReading = entries.find(({ kind }) => kind === 'reading');
+  const readings = Array.from({ length: 2000 }, (_, index) => ({
+    ...firstReading,
+    id: crypto.randomUUID(),
+    occurredAt: new Date(Date.parse(firstReading.occurredAt) + (index - 60) * 48_000).toISOString(),
+    meatTempC: Math.round(72 + 68 * (index / 1200 - 1) ** 3),
+    pitTempC: index === 1500 ? 165 : Math.round(120 + 6 * Math.sin(index / 25)),
+  }));
+  const events = entries.filter(({ kind }) => kind !== 'reading');
+  const key = `logbook/entries/${firstReading.cookId}`;
+  await awaitRequest(store.put(JSON.stringify([...events, ...readings]), key));
+}
+
+captureStates('long timeline', 'dataset=sample', async (page, capture) => {
+  await page.evaluate(storeLongTimeline);
+  await openCook(page, 'Texas brisket');
+  await scrollToCenter(page.getByRole('img', { name: /^Temperature chart/ }));
+  await capture('cook-long-chart');
+  await getButton(page, /^Show all/).tap();
+  await capture('cook-long-timeline');
+});
+
+captureStates('unreadable timeline', 'dataset=sample', async (page, capture) => {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.get = (key) => {
+      throw new Error(`Cannot read key ${key}`);
+    };
+  });
+  await openCook(page, 'Texas brisket');
+  await scrollToCenter(getButton(page, 'Try again'));
+  await capture('cook-timeline-error');
+});

@@ -10,7 +10,7 @@ import {
 export type EntryFields = Omit<RecordFields<TimelineEntry>, 'cookId'>;
 
 /** Holds the version that was stored. */
-export type EntryResult = Result<TimelineEntry, 'write_failed' | 'limit_reached'>;
+export type EntryResult = Result<TimelineEntry, 'write_failed' | 'cook_missing' | 'limit_reached'>;
 
 /** `buildVersion` receives the live version of `id`, or `undefined` for a new or deleted entry. */
 async function writeEntry(
@@ -21,14 +21,17 @@ async function writeEntry(
   const { loadTimeline, writeRecords } = logbook.getState();
   if (!(await loadTimeline(cookId)).ok) return createFailure('write_failed');
 
-  let result: EntryResult = createFailure('limit_reached');
+  let result: EntryResult = createFailure('cook_missing');
   const writeResult = await writeRecords(({ cooks, timelines }) => {
-    if (!cooks.has(cookId)) throw new Error(`No cook has cookId ${cookId}`);
+    if (!cooks.has(cookId)) return {};
     const entries = timelines.get(cookId) ?? [];
     const liveEntry = entries.find((entry) => entry.id === id);
     const version = timelineEntrySchema.parse(buildVersion(liveEntry, services.clock.getNow()));
     const isAddition = liveEntry === undefined && !version.deleted;
-    if (isAddition && entries.length >= MAX_ENTRIES_PER_COOK) return {};
+    if (isAddition && entries.length >= MAX_ENTRIES_PER_COOK) {
+      result = createFailure('limit_reached');
+      return {};
+    }
     result = createSuccess(version);
     return { entries: [version] };
   });

@@ -74,7 +74,7 @@ test('addEntry fails for a cook that no longer exists', async () => {
 
   const result = await addEntry(application, buildCook().id, { kind: 'flip' });
 
-  expect(result).toEqual({ ok: false, error: 'write_failed' });
+  expect(result).toEqual({ ok: false, error: 'cook_missing' });
 });
 
 test('addEntry does not overwrite a timeline that cannot be read', async () => {

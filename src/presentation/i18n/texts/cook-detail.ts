@@ -81,6 +81,7 @@ export const cookDetail = {
     emptyWhileLive: 'Temps, spritzes and notes land here as you log them.',
     emptyAfterCook: 'Nothing was logged. You can still add what you remember.',
     limit: (count: number) => `This cook is full at ${count} entries. Delete one to log another.`,
+    cookDeleted: 'This cook was deleted, so nothing was logged.',
     kinds: {
       reading: 'Temps',
       spritz: 'Spritz',

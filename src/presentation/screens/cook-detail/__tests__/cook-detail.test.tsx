@@ -1,3 +1,6 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createPhone, editRecord, syncPhones } from '@application/sync/__tests__/test-phones';
 import {
   buildCook,
   buildEntry,
@@ -7,8 +10,6 @@ import {
   TEST_NOW,
 } from '@test/builders';
 import { chooseRadio, fillField, pressButton, readStoredRecords } from '@test/render-app';
-import { createPhone, editRecord, syncPhones } from '@application/sync/__tests__/test-phones';
-import { act, screen } from '@testing-library/react-native';
 
 import { openCook } from './open-cook';
 
@@ -158,6 +159,8 @@ describe('starting and running', () => {
     const entries = [buildEntry({ cookId: cook.id, meatTempC: 60 })];
     const services = await openCook(cook, { records: { entries } });
     await screen.findByRole('img', { name: /^Temperature chart/ });
+    // The list beneath the detail renders again during its first frames.
+    await act(() => jest.advanceTimersByTimeAsync(1000));
     // React passes a new props object to each host element that it renders again.
     const previousProps = new Set(screen.container.queryAll(() => true).map(({ props }) => props));
 

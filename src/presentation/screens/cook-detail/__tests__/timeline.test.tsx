@@ -1,8 +1,9 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { MAX_ENTRIES_PER_COOK } from '@domain/timeline/timeline-entry';
 import { getTimelineKey } from '@infrastructure/storage/shard-keys';
 import { buildCook, buildEntry, getInstantFromNow } from '@test/builders';
 import { fillField, launchApp, pickDate, pressButton, readStoredRecords } from '@test/render-app';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createCookServices, openCook } from './open-cook';
 

@@ -78,5 +78,11 @@ export function CookOverview({ cook, accessory }: CookOverviewProps): ReactEleme
 
 const styles = StyleSheet.create({
   // As tall as the rating stars, so that the title has the same position in every state.
- statusRow: { minHeight: CONTROL_SIZES.touchTarget, marginTop: -SPACING.sm, rowGap: 0, alignContent: 'center', justifyContent: 'space-between' },
+  statusRow: {
+    minHeight: CONTROL_SIZES.touchTarget,
+    marginTop: -SPACING.sm,
+    rowGap: 0,
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
 });

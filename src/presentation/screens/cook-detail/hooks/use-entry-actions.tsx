@@ -32,6 +32,7 @@ const { timeline, entryForm } = texts.cookDetail;
 
 const ERROR_MESSAGES = {
   write_failed: texts.common.saveFailed,
+  cook_missing: timeline.cookDeleted,
   limit_reached: timeline.limit(MAX_ENTRIES_PER_COOK),
 };
 

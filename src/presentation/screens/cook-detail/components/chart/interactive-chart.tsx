@@ -42,6 +42,7 @@ export function InteractiveChart({
     runOnJS: true,
     activeOffsetX: [-6, 6],
     failOffsetY: [-8, 8],
+    touchAction: 'pan-y',
     onUpdate: ({ x }) => setSelectedIndex(findNearestIndex(plottedEntries, x - PLOT_INSETS.left)),
     onFinalize: () => setSelectedIndex(-1),
   });
@@ -58,7 +59,7 @@ export function InteractiveChart({
   }
 
   return (
-    <GestureDetector gesture={dragGesture} touchAction="pan-y">
+    <GestureDetector gesture={dragGesture}>
       <View
         accessible
         role="img"
