@@ -52,7 +52,9 @@ export function CookOverview({ cook, accessory }: CookOverviewProps): ReactEleme
     <>
       <Column gap="xs">
         <Row isWrapping style={styles.statusRow}>
-          <StatusTag status={cook.status} />
+          <Row style={styles.status}>
+            <StatusTag status={cook.status} />
+          </Row>
           {accessory}
         </Row>
         <Text role="heading" variant="title">
@@ -78,11 +80,10 @@ export function CookOverview({ cook, accessory }: CookOverviewProps): ReactEleme
 
 const styles = StyleSheet.create({
   // As tall as the rating stars, so that the title has the same position in every state.
+  status: { minHeight: CONTROL_SIZES.touchTarget },
   statusRow: {
-    minHeight: CONTROL_SIZES.touchTarget,
     marginTop: -SPACING.sm,
     rowGap: 0,
-    alignContent: 'center',
     justifyContent: 'space-between',
   },
 });

@@ -26,6 +26,16 @@ const STEP_ACTIONS = [
   { name: 'previous', label: texts.cookDetail.chart.previousEntry },
 ];
 
+const TOUCH_SLOP: [number, number] = [-8, 8];
+
+// A vertical movement fails the gesture, and leaves the touch to the scroll view. `touchAction` is
+// set here because each configuration update resets the detector's prop of that name.
+const HORIZONTAL_PAN_OPTIONS = {
+  activeOffsetX: TOUCH_SLOP,
+  failOffsetY: TOUCH_SLOP,
+  touchAction: 'pan-y',
+};
+
 /** A horizontal drag replaces the legend with the values of the nearest entry. */
 export function InteractiveChart({
   layout,
@@ -37,12 +47,9 @@ export function InteractiveChart({
   const { plottedEntries } = layout;
   const selection = plottedEntries[selectedIndex];
 
-  // A vertical movement fails the gesture first, and leaves the touch to the scroll view.
   const dragGesture = usePanGesture({
     runOnJS: true,
-    activeOffsetX: [-6, 6],
-    failOffsetY: [-8, 8],
-    touchAction: 'pan-y',
+    ...HORIZONTAL_PAN_OPTIONS,
     onUpdate: ({ x }) => setSelectedIndex(findNearestIndex(plottedEntries, x - PLOT_INSETS.left)),
     onFinalize: () => setSelectedIndex(-1),
   });

@@ -16,12 +16,16 @@ export const ENTRY_ICONS: Record<EntryKind, IconName> = {
 };
 
 /** Returns "Meat 181 °F · Pit 248 °F", or the kind of an entry without temperatures. */
-export function getEntryTitle(entry: TimelineEntry, { formatTemperature }: Formatters): string {
+export function getEntryTitle(
+  entry: TimelineEntry,
+  { formatTemperature }: Formatters,
+  separator = ' · ',
+): string {
   const { figures, timeline } = texts.cookDetail;
   const parts: string[] = [];
   if (entry.meatTempC !== null) parts.push(`${figures.meat} ${formatTemperature(entry.meatTempC)}`);
   if (entry.pitTempC !== null) parts.push(`${figures.pit} ${formatTemperature(entry.pitTempC)}`);
-  return parts.length === 0 ? timeline.kinds[entry.kind] : parts.join(' · ');
+  return parts.length === 0 ? timeline.kinds[entry.kind] : parts.join(separator);
 }
 
 /** Returns the time of day, after the weekday when the entry is not on the day of `startAt`. */

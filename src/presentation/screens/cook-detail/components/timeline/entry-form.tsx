@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { EntryFields } from '@application/timeline/timeline-operations';
 import type { Cook } from '@domain/cooks/cook';
@@ -26,6 +27,9 @@ interface EntryFormProps {
   onClose: () => void;
 }
 
+/** Below this frame width, "184.5" does not fit half a row in the largest type. */
+const NARROW_FRAME_WIDTH = 360;
+
 export function EntryForm({
   cook,
   kind,
@@ -37,6 +41,7 @@ export function EntryForm({
   const { clock } = useApplication().services;
   const formatters = useFormatters();
   const { entryForm, figures, timeline } = texts.cookDetail;
+  const isNarrow = useSafeAreaFrame().width < NARROW_FRAME_WIDTH;
   const isNew = entry === undefined;
   const isTimeRequired = !isNew || cook.status !== 'in_progress';
   const initialValues = getEntryValues(entry, formatters);
@@ -53,7 +58,7 @@ export function EntryForm({
   useSheetGuard(form.isDirty);
 
   const temperatureProps = {
-    variant: 'timer',
+    variant: isNarrow ? 'screenTitle' : 'timer',
     keyboard: 'signed',
     suffix: formatters.temperatureSymbol,
     onSubmitEditing: () => void form.submitForm(),

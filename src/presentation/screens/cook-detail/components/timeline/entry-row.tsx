@@ -28,7 +28,7 @@ export function EntryRow({ entry, startAt, isLast, onPress }: EntryRowProps): Re
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
   const isReading = entry.kind === 'reading';
-  const title = getEntryTitle(entry, formatters);
+  const title = getEntryTitle(entry, formatters, isLargeText ? '\n' : undefined);
   const timeText = getEntryTimeText(entry, startAt, formatters);
 
   return (
