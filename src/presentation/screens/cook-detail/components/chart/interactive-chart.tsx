@@ -28,14 +28,6 @@ const STEP_ACTIONS = [
 
 const TOUCH_SLOP: [number, number] = [-8, 8];
 
-// A vertical movement fails the gesture, and leaves the touch to the scroll view. `touchAction` is
-// set here because each configuration update resets the detector's prop of that name.
-const HORIZONTAL_PAN_OPTIONS = {
-  activeOffsetX: TOUCH_SLOP,
-  failOffsetY: TOUCH_SLOP,
-  touchAction: 'pan-y',
-};
-
 /** A horizontal drag replaces the legend with the values of the nearest entry. */
 export function InteractiveChart({
   layout,
@@ -48,8 +40,13 @@ export function InteractiveChart({
   const selection = plottedEntries[selectedIndex];
 
   const dragGesture = usePanGesture({
-    runOnJS: true,
-    ...HORIZONTAL_PAN_OPTIONS,
+    // The callbacks set React state, and must not copy plottedEntries to the UI runtime.
+    disableReanimated: true,
+    // A vertical movement fails the gesture, and leaves the touch to the scroll view.
+    activeOffsetX: TOUCH_SLOP,
+    failOffsetY: TOUCH_SLOP,
+    // @ts-expect-error -- Typed as a detector prop only, but each config update resets that prop.
+    touchAction: 'pan-y',
     onUpdate: ({ x }) => setSelectedIndex(findNearestIndex(plottedEntries, x - PLOT_INSETS.left)),
     onFinalize: () => setSelectedIndex(-1),
   });
