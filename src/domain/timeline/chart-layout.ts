@@ -26,7 +26,7 @@ export interface PlottedEntry {
   pitY: number | null;
 }
 
-export interface EventMark extends ChartPoint {
+interface EventMark extends ChartPoint {
   id: string;
   kind: EntryKind;
 }
