@@ -1,3 +1,7 @@
+export function parseChannels(hexColor) {
+  return [...Buffer.from(hexColor.slice(1), 'hex')];
+}
+
 /** Returns the WCAG relative luminance of `[red, green, blue]`, each from 0 to 255. */
 function getLuminance(channels) {
   const [red, green, blue] = channels.map((channel) => {
@@ -10,7 +14,7 @@ function getLuminance(channels) {
 /** Each color is "#RRGGBB" or `[red, green, blue]`. */
 export function getContrastRatio(firstColor, secondColor) {
   const luminances = [firstColor, secondColor].map((color) =>
-    getLuminance(typeof color === 'string' ? [...Buffer.from(color.slice(1), 'hex')] : color),
+    getLuminance(typeof color === 'string' ? parseChannels(color) : color),
   );
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }

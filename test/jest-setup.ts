@@ -16,6 +16,9 @@ jest.mock(
 
 setUpTests();
 
+// Importing Reanimated schedules the creation of its frame callback registry.
+jest.runOnlyPendingTimers();
+
 // Jest has no layout, and a dropdown opens only after it has measured its field.
 View.prototype.measureInWindow = (callback) => callback(16, 100, 358, 50);
 

@@ -1,20 +1,6 @@
+import { getContrastRatio, parseChannels } from '@test/contrast';
+
 import { CARD_PALETTES } from '../card-palettes';
-
-function parseChannels(color) {
-  return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16) / 255);
-}
-
-function getLuminance(channels) {
-  const [red, green, blue] = channels.map((value) =>
-    value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-  );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...colors) {
-  const luminances = colors.map((channels) => getLuminance(channels) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
-}
 
 function sampleGradient(startColor, endColor) {
   const [start, end] = [startColor, endColor].map(parseChannels);
