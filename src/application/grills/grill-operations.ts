@@ -5,12 +5,14 @@ import { getNextMetadata } from '@application/logbook/next-metadata';
 import { type Grill, grillSchema } from '@domain/grills/grill';
 import { markDeleted, type RecordFields } from '@domain/records/record';
 
+/** Creates or replaces a grill. `buildFields` receives its latest version, if there is one. */
 export function saveGrill(
   { logbook, services }: ApplicationCore,
   grillId: string,
-  fields: RecordFields<Grill>,
+  buildFields: (latestGrill: Grill | undefined) => RecordFields<Grill>,
 ): Promise<WriteResult> {
   return logbook.getState().writeRecords((records) => {
+    const fields = buildFields(records.grills.get(grillId));
     const metadata = getNextMetadata(records, grillId, services.clock.getNow());
     return { grills: [grillSchema.parse({ ...fields, ...metadata })] };
   });

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_COUNT } from '@domain/photos/photo';
+import { mergePhotoIds } from '@domain/photos/merge-photo-ids';
 import type { RecordFields } from '@domain/records/record';
 
 import type { Cook } from './cook';
@@ -28,26 +28,17 @@ function hasValidTiming({ status, plannedAt, startAt, endAt }: CookFields): bool
   return startAt === null || endAt === null || endAt >= startAt;
 }
 
-/** Keeps the user's order, and the additions and removals that another writer made meanwhile. */
-function mergePhotoIds(latestIds: string[], { changes, initialPhotoIds }: CookEdit): string[] {
-  if (changes.photoIds === undefined) return latestIds;
-  const keptIds = changes.photoIds.filter(
-    (id) => latestIds.includes(id) || !initialPhotoIds.includes(id),
-  );
-  const addedIds = latestIds.filter((id) => !initialPhotoIds.includes(id));
-  return [...new Set([...keptIds, ...addedIds])].slice(0, MAX_PHOTO_COUNT);
-}
-
 /** Writes the user's changes onto `latestCook`, which is `undefined` for a new or deleted cook. */
 export function applyCookEdit(
   latestCook: CookFields | undefined,
   edit: CookEdit,
   now: Date,
 ): CookFields {
-  const { fields, changes } = edit;
+  const { fields, changes, initialPhotoIds } = edit;
   if (latestCook === undefined) return applyStatus(fields, now);
 
-  const cook = { ...latestCook, ...changes, photoIds: mergePhotoIds(latestCook.photoIds, edit) };
+  const photoIds = mergePhotoIds(latestCook.photoIds, initialPhotoIds, changes.photoIds);
+  const cook = { ...latestCook, ...changes, photoIds };
   if (!TIMING_FIELD_NAMES.some((name) => name in changes)) return cook;
 
   const mergedCook = applyStatus(cook, now);

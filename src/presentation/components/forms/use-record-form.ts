@@ -6,6 +6,7 @@ import { useApplication } from '@presentation/hooks/use-application';
 import { texts } from '@presentation/i18n';
 import { useAppNavigation } from '@presentation/navigation/routes';
 
+import { getChangedValues } from './changed-values';
 import type { PhotoFieldValue } from './photo-field';
 import { type Form, type FormOptions, useForm } from './use-form';
 
@@ -31,18 +32,6 @@ export interface RecordForm<Values> extends Form<Values> {
   closeForm: () => void;
 }
 
-function getChangedValues<Values extends object>(
-  initial: Values,
-  current: Values,
-): Partial<Values> {
-  const changedValues: Partial<Values> = {};
-  for (const name in current) {
-    const isChanged = JSON.stringify(current[name]) !== JSON.stringify(initial[name]);
-    if (isChanged) changedValues[name] = current[name];
-  }
-  return changedValues;
-}
-
 /** The form of a screen: keeps a draft, asks before discarding changes and closes after saving. */
 export function useRecordForm<Values extends RecordValues, Fields>({
   getInitialValues,
@@ -66,7 +55,10 @@ export function useRecordForm<Values extends RecordValues, Fields>({
     schema,
     async onSubmit(fields, values) {
       if (outcome !== null) return;
-      if (await saveRecord(fields, getChangedValues(initialValues, values))) setOutcome('saved');
+      const changedValues = getChangedValues(initialValues, values);
+      // A new version without changes would still win over another phone's unsynced edit.
+      const isUnchanged = Object.keys(changedValues).length === 0;
+      if (isUnchanged || (await saveRecord(fields, changedValues))) setOutcome('saved');
     },
   });
   const { values } = form;

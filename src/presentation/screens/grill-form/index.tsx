@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { saveGrill } from '@application/grills/grill-operations';
 import type { Grill } from '@domain/grills/grill';
 import { NotFoundScreen } from '@presentation/components/feedback/not-found-screen';
+import { pickChangedFields } from '@presentation/components/forms/changed-values';
 import { FormScreen } from '@presentation/components/forms/form-screen';
 import { useRecordForm } from '@presentation/components/forms/use-record-form';
 import { useApplication, useLogbook } from '@presentation/hooks/use-application';
@@ -28,7 +29,13 @@ function GrillForm({ grill }: { grill: Grill | undefined }): ReactElement {
         formatters,
       ),
     schema: createGrillFormSchema(formatters),
-    saveRecord: (fields) => checkWrite(saveGrill(application, fields.id, fields)),
+    saveRecord: (fields, changedValues) =>
+      checkWrite(
+        saveGrill(application, fields.id, (latestGrill) => ({
+          ...(latestGrill ?? fields),
+          ...pickChangedFields(fields, changedValues),
+        })),
+      ),
   });
   const { newTitle, editTitle } = texts.grills.form;
 

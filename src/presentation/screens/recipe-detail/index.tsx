@@ -32,7 +32,7 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { chooseOption, confirmAction, showToast } = useOverlays();
-  const awaitWrite = useWriteFeedback();
+  const checkWrite = useWriteFeedback();
   const storedRecipe = useLogbook((state) => state.recipes.get(route.params.recipeId));
   // Keeps the recipe on screen from its deletion here until the screen has animated out.
   const [deletedRecipe, setDeletedRecipe] = useState<Recipe>();
@@ -55,7 +55,7 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
     });
     if (!isConfirmed) return;
     setDeletedRecipe(recipe);
-    if (!(await awaitWrite(deleteRecipe(application, recipeId)))) return;
+    if (!(await checkWrite(deleteRecipe(application, recipeId)))) return;
     navigation.goBack();
     showToast({ message: deletion.toast });
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { saveRecipe } from '@application/recipes/recipe-operations';
 import type { Recipe } from '@domain/recipes/recipe';
@@ -23,7 +23,8 @@ function RecipeForm({ recipe }: { recipe: Recipe | undefined }): ReactElement {
   const application = useApplication();
   const navigation = useAppNavigation();
   const formatters = useFormatters();
-  const awaitWrite = useWriteFeedback();
+  const checkWrite = useWriteFeedback();
+  const [initialPhotoIds] = useState(recipe?.photoIds ?? []);
 
   const form = useRecordForm({
     getInitialValues: () =>
@@ -34,11 +35,11 @@ function RecipeForm({ recipe }: { recipe: Recipe | undefined }): ReactElement {
       ),
     schema: createRecipeFormSchema(formatters),
     saveRecord: (fields, changedValues) =>
-      awaitWrite(
+      checkWrite(
         saveRecipe(
           application,
           fields.id,
-          (latestRecipe) => mergeRecipeFields(latestRecipe, fields, changedValues),
+          (latestRecipe) => mergeRecipeFields(latestRecipe, fields, changedValues, initialPhotoIds),
           fields.photos.newPhotos,
         ),
       ),

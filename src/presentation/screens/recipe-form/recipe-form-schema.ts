@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import type { RecipeFields } from '@application/recipes/recipe-operations';
 import { TECHNIQUES } from '@domain/cooks/cook';
+import { mergePhotoIds } from '@domain/photos/merge-photo-ids';
 import { parseQuantity } from '@domain/recipes/parse-quantity';
 import {
   type Ingredient,
@@ -15,6 +16,7 @@ import {
   SERVINGS_RANGE,
 } from '@domain/recipes/recipe';
 import { CORE_TEMPERATURE_RANGE_C } from '@domain/units/temperature';
+import { pickChangedFields } from '@presentation/components/forms/changed-values';
 import {
   createNumberSchema,
   createOptionalTextSchema,
@@ -102,12 +104,12 @@ export function mergeRecipeFields(
   latestRecipe: RecipeFields | undefined,
   { photos, ...formFields }: RecipeFormFields,
   changedValues: Partial<RecipeValues>,
+  initialPhotoIds: readonly string[],
 ): RecipeFields {
   if (latestRecipe === undefined) return { ...formFields, photoIds: photos.photoIds };
-  const changedEntries = Object.entries(formFields).filter(([name]) => name in changedValues);
   return {
     ...latestRecipe,
-    ...Object.fromEntries(changedEntries),
-    photoIds: 'photos' in changedValues ? photos.photoIds : latestRecipe.photoIds,
+    ...pickChangedFields(formFields, changedValues),
+    photoIds: mergePhotoIds(latestRecipe.photoIds, initialPhotoIds, changedValues.photos?.photoIds),
   };
 }

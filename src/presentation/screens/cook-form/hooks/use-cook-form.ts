@@ -39,8 +39,6 @@ export function useCookForm(
     parsedValues: ParsedCookValues,
     changedValues: Partial<CookValues>,
   ): Promise<boolean> {
-    // A new version without changes would still win over another phone's unsynced edit.
-    if (Object.keys(changedValues).length === 0) return true;
     const { id, photos } = parsedValues;
     const completedCookIds = changedValues.status === 'in_progress' ? await confirmStart(id) : [];
     if (completedCookIds === null) return false;

@@ -68,6 +68,12 @@ test('a field that was not touched is stored as null', async () => {
   });
 });
 
+test('saving without a change writes no new version', async () => {
+  const services = await openGrill();
+
+  expect(await saveGrill(services)).toEqual(buildGrill());
+});
+
 test('an optional value can be cleared', async () => {
   const services = await openGrill({ fuel: 'gas', portable: true, purchaseDate: '2025-07-17' });
 
