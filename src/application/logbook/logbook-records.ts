@@ -1,4 +1,5 @@
 import type { Cook } from '@domain/cooks/cook';
+import { replaceSortedCook, sortCooksNewestFirst } from '@domain/cooks/cook-times';
 import type { Grill } from '@domain/grills/grill';
 import type { Recipe } from '@domain/recipes/recipe';
 import { isLiveRecord, type RecordMetadata, type Tombstone } from '@domain/records/record';
@@ -9,6 +10,8 @@ import { sortEntriesOldestFirst, type TimelineEntry } from '@domain/timeline/tim
 export interface LogbookRecords {
   grills: ReadonlyMap<string, Grill>;
   cooks: ReadonlyMap<string, Cook>;
+  /** The values of `cooks`, newest first. */
+  sortedCooks: readonly Cook[];
   recipes: ReadonlyMap<string, Recipe>;
   /** Entries, oldest first, of each cook whose timeline is loaded. */
   timelines: ReadonlyMap<string, readonly TimelineEntry[]>;
@@ -19,6 +22,7 @@ export interface LogbookRecords {
 export const EMPTY_RECORDS: LogbookRecords = {
   grills: new Map(),
   cooks: new Map(),
+  sortedCooks: [],
   recipes: new Map(),
   timelines: new Map(),
   deletionInstants: new Map(),
@@ -35,6 +39,19 @@ function applyVersions<LiveRecord extends RecordMetadata>(
     else nextRecords.set(version.id, version);
   }
   return nextRecords;
+}
+
+/** Most writes save one cook, which needs no sort of the whole logbook. */
+function updateSortedCooks(
+  sortedCooks: readonly Cook[],
+  cooks: LogbookRecords['cooks'],
+  { cooks: versions = [] }: RecordChanges,
+): readonly Cook[] {
+  const [version] = versions;
+  if (version === undefined) return sortedCooks;
+  if (versions.length === 1 && isLiveRecord(version))
+    return replaceSortedCook(sortedCooks, version);
+  return sortCooksNewestFirst(cooks.values());
 }
 
 function applyTimelineChanges(
@@ -69,9 +86,11 @@ function applyDeletions(
 }
 
 export function applyChanges(records: LogbookRecords, changes: RecordChanges): LogbookRecords {
+  const cooks = applyVersions(records.cooks, changes.cooks);
   return {
     grills: applyVersions(records.grills, changes.grills),
-    cooks: applyVersions(records.cooks, changes.cooks),
+    cooks,
+    sortedCooks: updateSortedCooks(records.sortedCooks, cooks, changes),
     recipes: applyVersions(records.recipes, changes.recipes),
     timelines: applyTimelineChanges(records.timelines, changes),
     deletionInstants: applyDeletions(records.deletionInstants, changes),

@@ -6,10 +6,6 @@ import { getUsageByGrillId, type GrillUsage } from '@domain/grills/grill-usage';
 import type { LogbookRecords } from './logbook-records';
 import { memoizeByIdentity } from './memoize-by-identity';
 
-const sortCooks = memoizeByIdentity((cooks: LogbookRecords['cooks']) =>
-  sortCooksNewestFirst(cooks.values()),
-);
-
 const getOpenCooks = memoizeByIdentity((cooks: LogbookRecords['cooks']) =>
   sortCooksNewestFirst([...cooks.values()].filter((cook) => cook.status !== 'completed')),
 );
@@ -28,7 +24,7 @@ const getGrillUsage = memoizeByIdentity((cooks: LogbookRecords['cooks']) =>
 
 /** Every cook, newest first. */
 export function selectSortedCooks(records: LogbookRecords): readonly Cook[] {
-  return sortCooks(records.cooks);
+  return records.sortedCooks;
 }
 
 /** Planned and in-progress cooks, newest first. */

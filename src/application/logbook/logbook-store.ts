@@ -60,6 +60,20 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
       publishRecords({ timelines: new Map(get().timelines).set(cookId, entries) });
     }
 
+    async function publishStatus(): Promise<StorageStatus> {
+      publishRecords({});
+      return get().storageStatus;
+    }
+
+    /** A save does not wait for this long read: it runs between two batches, and the read restarts. */
+    async function readAllRecords(): ReturnType<LogbookState['readAllRecords']> {
+      const { epoch, revision } = await enqueueTask(publishStatus);
+      const records = await repository.loadAllRecords(enqueueTask);
+      const storageStatus = await enqueueTask(publishStatus);
+      const isConsistent = storageStatus.epoch === epoch && storageStatus.revision === revision;
+      return isConsistent ? { records, storageStatus } : readAllRecords();
+    }
+
     async function writeRecords(buildChanges: BuildChanges): Promise<WriteResult> {
       const { revision } = repository.getStatus();
       let changes: RecordChanges;
@@ -87,12 +101,7 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
           createFailure('read_failed'),
         ),
 
-      readAllRecords: () =>
-        enqueueTask(async () => {
-          const records = await repository.loadAllRecords();
-          publishRecords({});
-          return { records, storageStatus: get().storageStatus };
-        }),
+      readAllRecords,
 
       writeRecords: (buildChanges) => enqueueTask(() => writeRecords(buildChanges)),
     };

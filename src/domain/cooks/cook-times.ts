@@ -15,9 +15,22 @@ export function getCookInstant(cook: Cook): string {
   return instant ?? cook.endAt ?? cook.plannedAt ?? cook.createdAt;
 }
 
+/** The id makes the order total, so that it is the same on every phone. */
+function getSortKey(cook: Cook): string {
+  return getCookInstant(cook) + cook.id;
+}
+
 export function sortCooksNewestFirst(cooks: Iterable<Cook>): Cook[] {
-  // The id makes the order total, so that it is the same on every phone.
-  const sortItems = Array.from(cooks, (cook) => ({ cook, key: getCookInstant(cook) + cook.id }));
+  const sortItems = Array.from(cooks, (cook) => ({ cook, key: getSortKey(cook) }));
   sortItems.sort((first, second) => (first.key < second.key ? 1 : -1));
   return sortItems.map(({ cook }) => cook);
+}
+
+/** Returns `sortedCooks`, which are newest first, with `cook` in place of its previous version. */
+export function replaceSortedCook(sortedCooks: readonly Cook[], cook: Cook): Cook[] {
+  const cooks = sortedCooks.filter(({ id }) => id !== cook.id);
+  const key = getSortKey(cook);
+  const olderIndex = cooks.findIndex((otherCook) => getSortKey(otherCook) < key);
+  cooks.splice(olderIndex === -1 ? cooks.length : olderIndex, 0, cook);
+  return cooks;
 }

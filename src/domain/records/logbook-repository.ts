@@ -1,3 +1,5 @@
+import type { EnqueueTask } from '@domain/system/task-queue';
+
 import type { RecordChanges, RecordSet } from './record-set';
 
 export type StartupRecords = Pick<RecordSet, 'grills' | 'cooks' | 'recipes'>;
@@ -18,8 +20,11 @@ export interface LogbookRepository {
   /** Must be the first call. Throws `NewerFormatError` for data written by a later release. */
   loadStartupRecords: () => Promise<StartupRecords>;
   loadTimeline: (cookId: string) => Promise<RecordSet['entries']>;
-  /** Throws when a shard is still in place but unreadable, because the result would be partial. */
-  loadAllRecords: () => Promise<RecordSet>;
+  /**
+   * Throws when a shard is still in place but unreadable, because the result would be partial.
+   * Each batch of reads goes through `runBatch`, and other calls may run between two batches.
+   */
+  loadAllRecords: (runBatch?: EnqueueTask) => Promise<RecordSet>;
   saveChanges: (changes: RecordChanges) => Promise<void>;
   getStatus: () => StorageStatus;
 }

@@ -2,7 +2,9 @@ import type { LogbookRepository, StartupRecords } from '@domain/records/logbook-
 import type { RecordSet } from '@domain/records/record-set';
 import { parseJson } from '@domain/system/parse-json';
 import type { IdGenerator, KeyValueStore } from '@domain/system/system-ports';
+import type { EnqueueTask } from '@domain/system/task-queue';
 
+import { createChunkedKeyValueStore } from './chunked-key-value-store';
 import { applyShardEdit, groupChangesByShardKey, type ShardRecord } from './shard-edits';
 import {
   getQuarantineKey,
@@ -13,7 +15,18 @@ import {
 } from './shard-keys';
 import { createMetadata, readMetadata } from './storage-metadata';
 
+/** Each storage call resolves on a later turn, so taps are handled between two batches. */
+const BATCH_KEY_COUNT = 32;
+
 type ReadShards = (keys: string[]) => Promise<ShardRecord[][]>;
+
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_KEY_COUNT) }, (_, index) =>
+    items.slice(index * BATCH_KEY_COUNT, (index + 1) * BATCH_KEY_COUNT),
+  );
+}
+
+const runAtOnce: EnqueueTask = (task) => task();
 
 function isShard(value: unknown): value is ShardRecord[] {
   return (
@@ -39,9 +52,10 @@ async function readStartupRecords(readShards: ReadShards): Promise<StartupRecord
 }
 
 export function createShardedLogbookRepository(
-  keyValueStore: KeyValueStore,
+  rowStore: KeyValueStore,
   idGenerator: IdGenerator,
 ): LogbookRepository {
+  const keyValueStore = createChunkedKeyValueStore(rowStore, idGenerator);
   let metadata = createMetadata(idGenerator.createId());
   const damagedKeys = new Set<string>();
 
@@ -65,6 +79,14 @@ export function createShardedLogbookRepository(
       const isValid = isShard(value);
       if (!isValid) await quarantineShard(key, text);
       shards.push(isValid ? value : []);
+    }
+    return shards;
+  }
+
+  async function readShardBatches(keys: string[], runBatch = runAtOnce): Promise<ShardRecord[][]> {
+    const shards: ShardRecord[][] = [];
+    for (const batchKeys of splitIntoBatches(keys)) {
+      shards.push(...(await runBatch(() => readShards(batchKeys))));
     }
     return shards;
   }
@@ -94,13 +116,14 @@ export function createShardedLogbookRepository(
 
     loadTimeline: (cookId) => readRecords<'entries'>(readShards, [getTimelineKey(cookId)]),
 
-    async loadAllRecords() {
+    async loadAllRecords(runBatch) {
+      const readBatches: ReadShards = (shardKeys) => readShardBatches(shardKeys, runBatch);
       const keys = await keyValueStore.listKeys();
       const timelineKeys = keys.filter((key) => key.startsWith(TIMELINE_KEY_PREFIX));
       return {
-        ...(await readStartupRecords(readShards)),
-        photos: await readRecords<'photos'>(readShards, listShardKeys('photos')),
-        entries: await readRecords<'entries'>(readShards, timelineKeys),
+        ...(await readStartupRecords(readBatches)),
+        photos: await readRecords<'photos'>(readBatches, listShardKeys('photos')),
+        entries: await readRecords<'entries'>(readBatches, timelineKeys),
       };
     },
 
@@ -109,16 +132,21 @@ export function createShardedLogbookRepository(
       const removedKeys = (changes.removedTimelineIds ?? []).map(getTimelineKey);
       if (editsByKey.size === 0 && removedKeys.length === 0) return;
 
-      const shards = await readShards([...editsByKey.keys()]);
-      const items = [...editsByKey].map(([key, edit], index): [string, string] => [
+      const shards = await readShardBatches([...editsByKey.keys()]);
+      const updates = [...editsByKey].map(([key, edit], index) => ({
         key,
-        JSON.stringify(applyShardEdit(shards[index] ?? [], edit)),
-      ]);
-      // iOS can store part of a batch. The revision goes first, so that sync notices that part.
+        edit,
+        shard: shards[index] ?? [],
+      }));
+      // A write can stop part-way. The revision goes first, so that sync notices the stored part.
       const nextMetadata = { ...metadata, revision: metadata.revision + 1 };
       await keyValueStore.setItems([[METADATA_KEY, JSON.stringify(nextMetadata)]]);
       metadata = nextMetadata;
-      await keyValueStore.setItems(items);
+      for (const batch of splitIntoBatches(updates)) {
+        await keyValueStore.setItems(
+          batch.map(({ key, edit, shard }) => [key, JSON.stringify(applyShardEdit(shard, edit))]),
+        );
+      }
       await keyValueStore.removeItems(removedKeys);
     },
 
