@@ -3,11 +3,10 @@ import { DATA_FILE_NAME } from '@domain/backup/archive-layout';
 import type { ArchiveWriter } from '@domain/backup/backup-archive';
 import { encodeBackupData } from '@domain/backup/backup-data';
 import { assertWithinLimit, BACKUP_LIMITS } from '@domain/backup/backup-limits';
-import { indexById } from '@domain/backup/import-plan';
 import { parseRecordLists } from '@domain/backup/parse-record-lists';
 import { getPhotoPath, type Photo } from '@domain/photos/photo';
 import type { PhotoStore } from '@domain/photos/photo-store';
-import { getListedPhotoIds } from '@domain/sync/merge-records';
+import { getListedPhotoIds, indexById } from '@domain/sync/merge-records';
 import type { SharedFile } from '@domain/system/system-ports';
 
 import {
@@ -81,7 +80,11 @@ async function writeBackup(
       createSubtask(task, 0.2, 0.7),
     );
     const now = services.clock.getNow();
-    const data = encodeBackupData({ ...records, photos: addedPhotos }, settings.getState(), now);
+    const data = await encodeBackupData(
+      { ...records, photos: addedPhotos },
+      settings.getState(),
+      now,
+    );
     assertWithinLimit('dataByteCount', data.length);
     assertWithinLimit('totalByteCount', byteCount + data.length);
     await writer.addFile(DATA_FILE_NAME, data);

@@ -4,6 +4,7 @@ import { sumByteCounts } from '@domain/backup/archive-layout';
 import { BackupError } from '@domain/backup/backup-problem';
 import { planImport } from '@domain/backup/import-plan';
 import { createImportReport, type ImportReport } from '@domain/backup/import-report';
+import { yieldIfLarge } from '@domain/backup/yield-to-event-loop';
 import type { RecordSet } from '@domain/records/record-set';
 import { getListedPhotoIds } from '@domain/sync/merge-records';
 
@@ -78,7 +79,9 @@ async function writeMergedRecords(
     const local = await loadAllRecords();
     const incoming = getIncoming(local);
     const { changes } = planImport(local, incoming);
+    await yieldIfLarge(incoming);
     report = createImportReport(local, incoming, changes, writtenPhotoIds);
+    await yieldIfLarge(incoming);
     return changes;
   });
   if (result.ok && report !== undefined) return report;

@@ -10,6 +10,7 @@ import { assertWithinLimit } from '@domain/backup/backup-limits';
 import { BackupError } from '@domain/backup/backup-problem';
 import { removeOlderVersions } from '@domain/backup/import-plan';
 import { findRecordName } from '@domain/backup/parse-record-lists';
+import { yieldIfLarge } from '@domain/backup/yield-to-event-loop';
 import { getPhotoPath } from '@domain/photos/photo';
 import type { RecordSet } from '@domain/records/record-set';
 
@@ -59,6 +60,7 @@ export async function openBackup(
     .catch(rethrowAs({ code: 'damaged_zip' }));
   const data = await decodeBackupData(dataBytes, createSubtask(task, 0.1, 0.5).onProgress);
   const records = removeOlderVersions(data.records);
+  await yieldIfLarge(records);
   assertNotCancelled(task);
 
   const photoFilesById = findPhotoFiles(layout, records);

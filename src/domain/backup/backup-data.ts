@@ -7,8 +7,12 @@ import { TEMPERATURE_UNITS, type TemperatureUnit } from '@domain/units/temperatu
 import type { ProgressListener } from './backup-archive';
 import { BackupError } from './backup-problem';
 import { parseRecordLists } from './parse-record-lists';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 const SCHEMA_VERSION = 1;
+
+/** The number of records that are serialized between two frames. */
+const ENCODED_CHUNK_LENGTH = 1000;
 
 const versionSchema = z.looseObject({ schemaVersion: z.int() });
 const importedSettingsSchema = z.object({ unit: z.enum(TEMPERATURE_UNITS).nullish() }).nullish();
@@ -18,16 +22,48 @@ export interface BackupData {
   unit: TemperatureUnit | null;
 }
 
-/** Returns the bytes of `data.json`. */
-export function encodeBackupData(records: RecordSet, settings: Settings, now: Date): Uint8Array {
+function encodeText(text: string): Uint8Array {
+  return new TextEncoder().encode(text);
+}
+
+function concatBytes(parts: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+/** Returns the JSON array of `records` in parts, and yields between them. */
+async function encodeList(records: object[]): Promise<Uint8Array[]> {
+  const parts = [encodeText('[')];
+  for (let start = 0; start < records.length; start += ENCODED_CHUNK_LENGTH) {
+    const chunk = records.slice(start, start + ENCODED_CHUNK_LENGTH);
+    const text = chunk.map((record) => JSON.stringify(record)).join(',');
+    parts.push(encodeText(start === 0 ? text : `,${text}`));
+    if (chunk.length === ENCODED_CHUNK_LENGTH) await yieldToEventLoop();
+  }
+  return [...parts, encodeText(']')];
+}
+
+/** Returns the bytes of `data.json`. One `JSON.stringify` of a large logbook would block taps. */
+export async function encodeBackupData(
+  records: RecordSet,
+  settings: Settings,
+  now: Date,
+): Promise<Uint8Array> {
+  const parts = [
+    encodeText(`{"schemaVersion":${SCHEMA_VERSION},"exportedAt":"${now.toISOString()}"`),
+  ];
+  for (const [recordType, list] of Object.entries(records)) {
+    parts.push(encodeText(`,"${recordType}":`), ...(await encodeList(list)));
+  }
   const { tourSeen, unit, remindersOn, ideasOn, iconId, lastSyncAt } = settings;
-  const data = {
-    schemaVersion: SCHEMA_VERSION,
-    exportedAt: now.toISOString(),
-    ...records,
-    settings: { tourSeen, unit, remindersOn, ideasOn, iconId, lastSyncAt },
-  };
-  return new TextEncoder().encode(JSON.stringify(data));
+  const exportedSettings = { tourSeen, unit, remindersOn, ideasOn, iconId, lastSyncAt };
+  parts.push(encodeText(`,"settings":${JSON.stringify(exportedSettings)}}`));
+  return concatBytes(parts);
 }
 
 function decodeJson(bytes: Uint8Array): unknown {

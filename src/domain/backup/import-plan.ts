@@ -1,15 +1,13 @@
 import { getNextUpdatedAt, isLiveRecord } from '@domain/records/record';
 import type { RecordSet } from '@domain/records/record-set';
-import { getListedPhotoIds, mergeRecords } from '@domain/sync/merge-records';
+import {
+  applyVersions,
+  getListedPhotoIds,
+  indexById,
+  mergeRecords,
+  type RecordVersion,
+} from '@domain/sync/merge-records';
 import { createEmptyRecordSet } from '@domain/sync/record-sets';
-
-import { assertTimelineLengths } from './backup-limits';
-
-export interface RecordVersion {
-  id: string;
-  updatedAt: string;
-  deleted: boolean;
-}
 
 export interface ImportPlan {
   /** The records to write. */
@@ -18,32 +16,12 @@ export interface ImportPlan {
   listedPhotoIds: Set<string>;
 }
 
-export function indexById<Version extends { id: string }>(
-  versions: Version[],
-): Map<string, Version> {
-  return new Map(versions.map((version) => [version.id, version]));
-}
-
-function applyVersions<Version extends RecordVersion>(
-  versions: Version[],
-  newerVersions: Version[],
-): Version[] {
-  return [...indexById([...versions, ...newerVersions]).values()];
-}
-
-/** Throws `BackupError` when the merge would make a timeline too long to store. */
 export function planImport(local: RecordSet, incoming: RecordSet): ImportPlan {
   const merged = mergeRecords(local, incoming);
   const cooks = applyVersions(local.cooks, merged.cooks);
   const recipes = applyVersions(local.recipes, merged.recipes);
   const liveCookIds = new Set(cooks.filter(isLiveRecord).map((cook) => cook.id));
   const entries = merged.entries.filter((entry) => liveCookIds.has(entry.cookId));
-
-  const changedCookIds = new Set(entries.map((entry) => entry.cookId));
-  assertTimelineLengths({
-    cooks: cooks.filter((cook) => changedCookIds.has(cook.id)),
-    entries: applyVersions(local.entries, entries),
-  });
   return { changes: { ...merged, entries }, listedPhotoIds: getListedPhotoIds({ cooks, recipes }) };
 }
 

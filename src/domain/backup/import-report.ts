@@ -1,8 +1,8 @@
 import { isLiveRecord } from '@domain/records/record';
 import type { RecordSet } from '@domain/records/record-set';
+import { indexById, type RecordVersion } from '@domain/sync/merge-records';
 
 import type { RecordType } from './backup-problem';
-import { indexById, type RecordVersion } from './import-plan';
 
 export interface ChangeCounts {
   addedCount: number;

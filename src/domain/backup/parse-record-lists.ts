@@ -3,8 +3,9 @@ import * as z from 'zod';
 import { type RecordSet, recordSetSchema } from '@domain/records/record-set';
 
 import type { ProgressListener } from './backup-archive';
-import { assertTimelineLengths, assertWithinLimit } from './backup-limits';
+import { assertWithinLimit } from './backup-limits';
 import { BackupError, type RecordType } from './backup-problem';
+import { yieldToEventLoop } from './yield-to-event-loop';
 
 /** The number of records that are validated between two frames. */
 const CHUNK_LENGTH = 250;
@@ -53,10 +54,6 @@ function readList(recordType: RecordType, value: unknown): unknown[] {
   return value;
 }
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 /** Applies `recordSetSchema` and the limits in chunks. Rejects with the first `BackupError`. */
 export async function parseRecordLists(
   data: Record<string, unknown>,
@@ -95,13 +92,11 @@ export async function parseRecordLists(
   }
 
   const { shape } = recordSetSchema;
-  const records: RecordSet = {
+  return {
     grills: await parseList('grills', shape.grills.element),
     cooks: await parseList('cooks', shape.cooks.element),
     recipes: await parseList('recipes', shape.recipes.element),
     photos: await parseList('photos', shape.photos.element),
     entries: await parseList('entries', shape.entries.unwrap().element),
   };
-  assertTimelineLengths(records);
-  return records;
 }

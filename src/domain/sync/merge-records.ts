@@ -3,10 +3,16 @@ import type { RecordSet } from '@domain/records/record-set';
 
 import { isPurged } from './retention';
 
-interface RecordVersion {
+export interface RecordVersion {
   id: string;
   updatedAt: string;
   deleted: boolean;
+}
+
+export function indexById<Version extends { id: string }>(
+  versions: Version[],
+): Map<string, Version> {
+  return new Map(versions.map((version) => [version.id, version]));
 }
 
 /** Last write wins. Every phone breaks a tie the same way: deletion first, then by content. */
@@ -21,7 +27,7 @@ function selectNewerVersions<Version extends RecordVersion>(
   localVersions: Version[],
   incomingVersions: Version[],
 ): Version[] {
-  const localById = new Map(localVersions.map((version) => [version.id, version]));
+  const localById = indexById(localVersions);
   const newerById = new Map<string, Version>();
   for (const candidate of incomingVersions) {
     const current = newerById.get(candidate.id) ?? localById.get(candidate.id);
@@ -32,12 +38,11 @@ function selectNewerVersions<Version extends RecordVersion>(
   return [...newerById.values()];
 }
 
-function applyVersions<Version extends RecordVersion>(
+export function applyVersions<Version extends RecordVersion>(
   versions: Version[],
   newerVersions: Version[],
 ): Version[] {
-  const pairs = [...versions, ...newerVersions].map((version) => [version.id, version] as const);
-  return [...new Map(pairs).values()];
+  return [...indexById([...versions, ...newerVersions]).values()];
 }
 
 /** Returns the ids of the photos that live cooks and recipes list. */
