@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
@@ -13,6 +12,5 @@ export function loadFonts(): Promise<void> {
     Figtree_700Bold,
     Figtree_800ExtraBold,
     ...Ionicons.font,
-    ...MaterialCommunityIcons.font,
   });
 }

@@ -1,13 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import type { ColorName } from '@presentation/theme/colors';
 import { useColors } from '@presentation/theme/use-theme';
 
+import { MATERIAL_ICON_PATHS } from './material-icon-paths';
+
 /** An Ionicons name for navigation and actions, or `{ material }` for food and grills. */
 export type IconName =
-  keyof typeof Ionicons.glyphMap | { material: keyof typeof MaterialCommunityIcons.glyphMap };
+  keyof typeof Ionicons.glyphMap | { material: keyof typeof MATERIAL_ICON_PATHS };
 
 interface IconProps {
   name: IconName;
@@ -16,10 +19,14 @@ interface IconProps {
 }
 
 export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
-  const props = { size, color: useColors()[color], 'aria-hidden': true };
-  return typeof name === 'string' ? (
-    <Ionicons name={name} {...props} />
-  ) : (
-    <MaterialCommunityIcons name={name.material} {...props} />
+  const fill = useColors()[color];
+  if (typeof name === 'string')
+    return <Ionicons name={name} size={size} color={fill} aria-hidden />;
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={MATERIAL_ICON_PATHS[name.material]} fill={fill} />
+      </Svg>
+    </View>
   );
 }
