@@ -1,11 +1,11 @@
 import type { ApplicationCore } from '@application/application-core';
 import type { WriteResult } from '@application/logbook/logbook-store';
-import { deletePhotoFiles } from '@application/photos/photo-files';
+import { deleteUnlistedPhotoFiles } from '@application/photos/photo-files';
 import type { NewPhoto } from '@domain/photos/photo';
 
 import { updateCook } from './cook-operations';
 
-/** Appends `newPhotos` to a saved cook. Deletes their files when the write fails. */
+/** Appends `newPhotos` to a saved cook. Deletes their files when the cook was not stored. */
 export async function addCookPhotos(
   core: ApplicationCore,
   cookId: string,
@@ -18,6 +18,6 @@ export async function addCookPhotos(
     (cook) => ({ ...cook, photoIds: [...cook.photoIds, ...newIds] }),
     { newPhotos },
   );
-  if (!result.ok) await deletePhotoFiles(core.services.photoStore, newIds);
+  if (!result.ok) await deleteUnlistedPhotoFiles(core, newIds);
   return result;
 }

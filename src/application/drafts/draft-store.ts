@@ -1,16 +1,20 @@
 import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
+import { deleteUnlistedPhotoFiles } from '@application/photos/photo-files';
 import { createStoredValue } from '@application/storage/stored-value';
 import type { NewPhoto } from '@domain/photos/photo';
 
-import { deleteUnsavedPhotos } from './delete-unsaved-photos';
 import { createPhotoRecovery, type PhotoRecovery } from './photo-recovery';
 
 const draftSchema = z.object({
   route: z.object({ key: z.string(), name: z.string(), params: z.looseObject({}).optional() }),
   recordId: z.string(),
   changedValues: z.looseObject({}),
+});
+
+const photoValuesSchema = z.object({
+  photos: z.object({ newPhotos: z.array(z.object({ id: z.string() })) }),
 });
 
 interface Draft {
@@ -31,6 +35,11 @@ export interface DraftStore extends Pick<PhotoRecovery, 'savePhotoRequest'> {
   retainDrafts: (openRouteKeys: readonly string[]) => void;
   /** Returns, once, the photos that were taken for a form while Android had killed the app. */
   takeRecoveredPhotos: (routeKey: string) => NewPhoto[];
+}
+
+function listNewPhotoIds({ changedValues }: Draft): string[] {
+  const newPhotos = photoValuesSchema.safeParse(changedValues).data?.photos.newPhotos ?? [];
+  return newPhotos.map(({ id }) => id);
 }
 
 export function createDraftStore(core: ApplicationCore): DraftStore {
@@ -68,11 +77,11 @@ export function createDraftStore(core: ApplicationCore): DraftStore {
     },
 
     retainDrafts(openRouteKeys) {
-      for (const [routeKey, { recordId, changedValues }] of draftsByKey) {
+      for (const [routeKey, draft] of draftsByKey) {
         if (openRouteKeys.includes(routeKey)) continue;
         draftsByKey.delete(routeKey);
         storeDrafts();
-        void deleteUnsavedPhotos(core, recordId, changedValues);
+        void deleteUnlistedPhotoFiles(core, listNewPhotoIds(draft));
       }
     },
 

@@ -5,7 +5,7 @@ import type { Cook } from '@domain/cooks/cook';
 import { getPhotoPath, type NewPhoto, type Photo } from '@domain/photos/photo';
 import type { Recipe } from '@domain/recipes/recipe';
 
-import { deletePhotoFiles } from './photo-files';
+import { deletePhotoFiles, listPhotoOwners } from './photo-files';
 
 interface OwnerChanges {
   cooks?: Cook[];
@@ -16,9 +16,10 @@ function listRemovedPhotos(
   records: LogbookRecords,
   owner: Cook | Recipe,
 ): Pick<Photo, 'id' | 'ownerId'>[] {
-  const previous = records.cooks.get(owner.id) ?? records.recipes.get(owner.id);
+  const previous = ('title' in owner ? records.cooks : records.recipes).get(owner.id);
   return (previous?.photoIds ?? [])
     .filter((id) => owner.deleted || !owner.photoIds.includes(id))
+    .filter((id) => listPhotoOwners(records, id).length === 1)
     .map((id) => ({ id, ownerId: owner.id }));
 }
 
