@@ -32,6 +32,7 @@ export function saveCook(
     (records, now) => {
       const completedCooks = completedCookIds
         .flatMap((id) => records.cooks.get(id) ?? [])
+        .filter((cook) => cook.status === 'in_progress')
         .map((cook) => createVersion(records, cook.id, completeCook(cook, now), now));
       const fields = buildFields(records.cooks.get(cookId), now);
       return { cooks: [...completedCooks, createVersion(records, cookId, fields, now)] };
