@@ -54,7 +54,10 @@ export const cookSchema = z
     title: z.string().min(1).max(MAX_TITLE_LENGTH),
     grillId: idSchema,
     status: z.enum(COOK_STATUSES),
-    proteins: z.array(z.enum(PROTEINS)).max(PROTEINS.length).default([]),
+    proteins: z
+      .array(z.enum(PROTEINS))
+      .transform((proteins) => [...new Set(proteins)])
+      .default([]),
     technique: allowEmpty(z.enum(TECHNIQUES)),
     plannedAt: allowEmpty(instantSchema),
     startAt: allowEmpty(instantSchema),

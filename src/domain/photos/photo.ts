@@ -7,7 +7,11 @@ export const PHOTO_LONG_SIDE_PX = 2048;
 export const THUMBNAIL_LONG_SIDE_PX = 480;
 export const PHOTO_JPEG_QUALITY = 0.8;
 
-export const photoIdsSchema = z.array(idSchema).max(MAX_PHOTO_COUNT).default([]);
+export const photoIdsSchema = z
+  .array(idSchema)
+  .max(MAX_PHOTO_COUNT)
+  .transform((ids) => [...new Set(ids)])
+  .default([]);
 
 export const photoSchema = z
   .object({
