@@ -20,6 +20,12 @@ describe.each(['.', ','])('with decimalSeparator "%s"', (decimalSeparator) => {
     ['2 500', 2500],
     ['2\u202f500,5', 2500.5],
     ['٢٢٥', 225],
+    ['９３．５', 93.5],
+    ['９３，５', 93.5],
+    ['－５', -5],
+    ['\u20115', -5],
+    ['- 5', -5],
+    ['\u200e-5', -5],
   ])('parseDecimal reads "%s" as %d', (text, expectedValue) => {
     expect(parseDecimal(text, decimalSeparator)).toBe(expectedValue);
   });
