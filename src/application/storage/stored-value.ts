@@ -9,7 +9,6 @@ export interface StoredValue<Value> {
   /** Resolves to `null` when the value is missing or fails its schema. */
   readValue: () => Promise<Value | null>;
   writeValue: (value: Value) => Promise<void>;
-  removeValue: () => Promise<void>;
 }
 
 export function createStoredValue<Value>(
@@ -25,6 +24,5 @@ export function createStoredValue<Value>(
     },
     writeValue: (value) =>
       enqueueTask(() => keyValueStore.setItems([[key, JSON.stringify(value)]])),
-    removeValue: () => enqueueTask(() => keyValueStore.removeItems([key])),
   };
 }

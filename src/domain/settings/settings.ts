@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { DEFAULT_APP_ICON_ID } from '@domain/icons/app-icon';
 import { TEMPERATURE_UNITS, type TemperatureUnit } from '@domain/units/temperature';
 
 export const settingsSchema = z.object({
@@ -21,7 +22,7 @@ export function createDefaultSettings(unit: TemperatureUnit): Settings {
     unit,
     remindersOn: false,
     ideasOn: false,
-    iconId: 'ember',
+    iconId: DEFAULT_APP_ICON_ID,
     lastSyncAt: null,
     remindersOffered: false,
   };
