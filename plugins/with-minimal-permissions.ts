@@ -50,6 +50,9 @@ const LEGACY_CAMERA_PERMISSION = {
   'tools:replace': 'android:maxSdkVersion',
 };
 
+/** The CAMERA permission implies these, and Google Play hides the app from a device without them. */
+const OPTIONAL_FEATURES = ['android.hardware.camera', 'android.hardware.camera.autofocus'];
+
 /** Apple's reason codes for the APIs that the app and its statically linked libraries call. */
 const REASONS_BY_API_CATEGORY = {
   // Free space before a write (E174.1) and for display (85F4.1): expo-file-system.
@@ -72,6 +75,14 @@ const withLegacyCameraPermission: ConfigPlugin = (config) =>
       (permission) => permission.$['android:name'] !== LEGACY_CAMERA_PERMISSION['android:name'],
     );
     manifest['uses-permission'] = [...otherPermissions, { $: LEGACY_CAMERA_PERMISSION }];
+    return modConfig;
+  });
+
+const withOptionalFeatures: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    modConfig.modResults.manifest['uses-feature'] = OPTIONAL_FEATURES.map((name) => ({
+      $: { 'android:name': name, 'android:required': 'false' },
+    }));
     return modConfig;
   });
 
@@ -124,6 +135,7 @@ const withMinimalPermissions: ConfigPlugin = (config) =>
   withPlugins(config, [
     withoutUnusedPermissions,
     withLegacyCameraPermission,
+    withOptionalFeatures,
     withReleaseManifest,
     withoutPushEntitlement,
     withPrivacyManifest,

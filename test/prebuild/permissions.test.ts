@@ -62,6 +62,15 @@ describe('Android', () => {
     expect(permission['android:maxSdkVersion']).toBe('28');
   });
 
+  test.each(['android.hardware.camera', 'android.hardware.camera.autofocus'])(
+    'a device without %s can install the app',
+    (name) => {
+      expect(projects.readText('android/app/src/main/AndroidManifest.xml')).toContain(
+        `<uses-feature android:name="${name}" android:required="false"/>`,
+      );
+    },
+  );
+
   test('a debug build keeps INTERNET for Metro', async () => {
     expect([...(await mergePermissions('debug')).keys()]).toContain('android.permission.INTERNET');
   });
