@@ -1,10 +1,16 @@
 import 'tsx/cjs';
 
+import { env } from 'node:process';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.emberlog';
+
+// EAS writes its build number to Info.plist after prebuild, which the widget extension's build
+// settings override. App Store validation requires the same number in both targets.
+const IOS_BUILD_NUMBER = env['EAS_BUILD_IOS_BUILD_NUMBER'];
 
 const config: ExpoConfig = {
   name: 'Emberlog',
@@ -18,7 +24,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    ...(IOS_BUILD_NUMBER !== undefined && { buildNumber: IOS_BUILD_NUMBER }),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" runs in the app's process and requires this key.
+      NSPhotoLibraryAddUsageDescription: 'Emberlog saves the cards that you make to your photos.',
+    },
   },
   android: {
     package: APPLICATION_ID,
