@@ -34,7 +34,9 @@ async function writeResizedJpeg(
   longSide: number,
   destination: File,
 ): Promise<ImageSize> {
-  const context = ImageManipulator.manipulate(sourceUri);
+  // Without these bounds a 48-megapixel photo is decoded whole, into about 200 MB.
+  const bounds = { maxWidth: longSide, maxHeight: longSide };
+  const context = ImageManipulator.manipulate(sourceUri, bounds);
   const original = await context.renderAsync();
   const resized = await context.resize(limitImageSize(original, longSide)).renderAsync();
   try {
@@ -47,6 +49,16 @@ async function writeResizedJpeg(
   } finally {
     // The garbage collector does not see the size of native bitmaps.
     for (const sharedObject of [resized, original, context]) sharedObject.release();
+  }
+}
+
+/** The picker leaves a full-size copy, with its location metadata, in the cache directory. */
+function deletePickerCopy(sourceUri: string): void {
+  if (!sourceUri.startsWith(Paths.cache.uri)) return;
+  try {
+    new File(sourceUri).delete();
+  } catch {
+    // The system evicts the file when storage runs low.
   }
 }
 
@@ -71,7 +83,9 @@ export function createFilePhotoStore(): PhotoStore {
 
   return {
     addPhoto: (photoId, sourceUri) =>
-      writeResizedJpeg(sourceUri, PHOTO_LONG_SIDE_PX, getPhotoFile(photoId)),
+      writeResizedJpeg(sourceUri, PHOTO_LONG_SIDE_PX, getPhotoFile(photoId)).finally(() =>
+        deletePickerCopy(sourceUri),
+      ),
 
     async getPhotoUri(photoId, variant) {
       const photoFile = getPhotoFile(photoId);

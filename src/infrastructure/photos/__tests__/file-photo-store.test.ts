@@ -3,6 +3,7 @@ import { createFilePhotoStore } from '../file-photo-store';
 /** Each file is its content by URI. An image file's content is its size. */
 const mockFiles = new Map();
 const mockPaths = {};
+const mockDecodeImage = jest.fn();
 
 jest.mock('expo-file-system', () => {
   class Directory {
@@ -42,7 +43,8 @@ jest.mock('expo-file-system', () => {
 });
 
 jest.mock('expo-image-manipulator', () => {
-  function manipulate(sourceUri) {
+  function manipulate(sourceUri, bounds) {
+    mockDecodeImage(sourceUri, bounds);
     let size = mockFiles.get(sourceUri);
     const context = {
       resize(nextSize) {
@@ -66,14 +68,17 @@ jest.mock('expo-image-manipulator', () => {
 
 const store = createFilePhotoStore();
 
-function addPhoto(size) {
-  mockFiles.set('picked.heic', size);
-  return store.addPhoto('a1', 'picked.heic');
+function addPhoto(size, sourceUri = 'picked.heic') {
+  mockFiles.set(sourceUri, size);
+  return store.addPhoto('a1', sourceUri);
 }
 
 beforeEach(() => {
   mockFiles.clear();
-  Object.assign(mockPaths, { document: 'documents', cache: 'cache' });
+  Object.assign(mockPaths, {
+    document: 'documents',
+    cache: { uri: 'cache/', toString: () => 'cache' },
+  });
 });
 
 test('addPhoto stores a JPEG at quality 0.8 with a long side of 2048 px', async () => {
@@ -91,6 +96,27 @@ test('addPhoto re-encodes a small image without enlarging it', async () => {
   await addPhoto({ width: 640, height: 480 });
 
   expect(mockFiles.get('documents/photos/a1.jpg')).toMatchObject({ width: 640, format: 'jpeg' });
+});
+
+test('addPhoto decodes within 2048 px', async () => {
+  await addPhoto({ width: 8064, height: 6048 });
+
+  expect(mockDecodeImage).toHaveBeenLastCalledWith('picked.heic', {
+    maxWidth: 2048,
+    maxHeight: 2048,
+  });
+});
+
+test("addPhoto deletes the picker's copy from the cache directory", async () => {
+  await addPhoto({ width: 640, height: 480 }, 'cache/ImagePicker/copy.heic');
+
+  expect([...mockFiles.keys()]).toEqual(['documents/photos/a1.jpg']);
+});
+
+test('addPhoto keeps a source file outside the cache directory', async () => {
+  await addPhoto({ width: 640, height: 480 }, 'gallery/original.heic');
+
+  expect(mockFiles.has('gallery/original.heic')).toBe(true);
 });
 
 test('a photo still loads after the document directory moves', async () => {
