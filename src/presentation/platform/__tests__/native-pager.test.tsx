@@ -32,6 +32,12 @@ test('a change of pageIndex moves the native view', async () => {
   expect(mockPager.setPage.mock.calls).toEqual([[1]]);
 });
 
+test('a first pageIndex above 0 moves the native view', async () => {
+  await render(createPager(2));
+
+  expect(mockPager.setPage.mock.calls).toEqual([[2]]);
+});
+
 test('a swipe is reported and not sent back to the native view', async () => {
   const { rerender } = await render(createPager(0));
 
