@@ -16,8 +16,8 @@ const MARK_IMAGE_PATH = 'assets/icons/notification.png';
 
 /**
  * Each `name` matches a `createWidget` call in `src/infrastructure/widgets/layouts`.
- * `initialLayout` is unset because it fails the Xcode build with the locked Metro version:
- * expo-widgets' `build-layout-registry.mjs` stubs out Metro's module system ("__d is not defined").
+ * `initialLayout` is unset because it fails the Xcode build ("__d is not defined") while the
+ * lockfile gives `metro` and `@expo/metro` separate copies of `metro-config`.
  * A widget is therefore blank until the app's first launch.
  */
 const WIDGETS: PluginOptions['widgets'] = [
