@@ -19,6 +19,16 @@
         overflow: hidden;
         overscroll-behavior: none;
       }
+      /* Unlike hidden, clip stops a focused field from scrolling the page while its sheet enters. */
+      #root {
+        min-width: 0;
+        overflow: clip;
+      }
+      /* Gesture Handler resets touch-action to none on each config update, which blocks scrolling. */
+      [data-testid^='swipe-'] *,
+      [data-testid='temperature-chart'] {
+        touch-action: pan-y !important;
+      }
       * {
         scrollbar-width: none;
       }

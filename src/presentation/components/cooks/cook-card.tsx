@@ -14,13 +14,14 @@ interface CookCardProps {
   cook: Cook;
   /** For a list without month headers. */
   showsYear?: boolean;
+  isDisabled?: boolean;
   /** Offers the swipe's action to screen readers. */
   onComplete?: (() => void) | undefined;
 }
 
 const COMPLETE_ACTIONS = [{ name: 'complete', label: texts.cooks.complete }];
 
-export function CookCard({ cook, showsYear = false, onComplete }: CookCardProps): ReactElement {
+export function CookCard({ cook, showsYear = false, isDisabled = false, onComplete }: CookCardProps): ReactElement {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const grillName = useGrillName(cook.grillId);
@@ -40,6 +41,7 @@ export function CookCard({ cook, showsYear = false, onComplete }: CookCardProps)
       role="button"
       label={labelParts.filter((part) => part !== '').join(', ')}
       feedback="scale"
+      disabled={isDisabled}
       accessibilityActions={onComplete === undefined ? undefined : COMPLETE_ACTIONS}
       onAccessibilityAction={onComplete}
       onPress={() => navigation.navigate('CookDetail', { cookId: cook.id })}

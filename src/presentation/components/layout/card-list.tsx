@@ -14,7 +14,12 @@ interface CardListProps<Item> extends FlashListProps<Item> {
   scrollResetKey?: unknown;
 }
 
-/** The virtualized body of a tab. Pressing the tab again scrolls it to the top. */
+/**
+ * The virtualized body of a tab. Pressing the tab again scrolls it to the top.
+ *
+ * `data` must not come from a transition or a deferred value. FlashList truncates its layouts during
+ * render, so an interrupted render leaves mounted cells without one, and their next `onLayout` throws.
+ */
 export function CardList<Item>({ scrollResetKey, ...props }: CardListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);

@@ -3,9 +3,9 @@ import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-nativ
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
+  Easing,
   FadeIn,
   FadeOut,
-  SlideInDown,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -26,6 +26,7 @@ import { useOverlays, useOverlayStore } from './use-overlays';
 import { SheetGuardContext } from './use-sheet-guard';
 
 const DISMISS_DISTANCE = 80;
+const ENTER_TIMING = { duration: DURATIONS_MS.sheetEnter, easing: Easing.out(Easing.cubic) };
 
 export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): ReactElement {
   const styles = useStyles();
@@ -33,6 +34,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
   const { confirmDiscard } = useOverlays();
   const keyboard = useReanimatedKeyboardAnimation();
   const dragOffset = useSharedValue(0);
+  const hiddenPercent = useSharedValue(100);
   const overlayStore = useOverlayStore();
 
   function setHasChanges(hasChanges: boolean): void {
@@ -56,6 +58,11 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
     return () => subscription.remove();
   }, []);
 
+  // SlideInDown travels the window's height, so a short sheet would show only in its last frames.
+  useEffect(() => {
+    hiddenPercent.set(withTiming(0, ENTER_TIMING));
+  }, [hiddenPercent]);
+
   const dragGesture = usePanGesture({
     enabled: sheet.isDismissible,
     onUpdate: (event) => {
@@ -72,7 +79,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
   // The keyboard's height is negative while it is open.
   const panelStyle = useAnimatedStyle(() => ({
     paddingBottom: Math.max(insets.bottom, -keyboard.height.value),
-    transform: [{ translateY: dragOffset.get() }],
+    transform: [{ translateY: `${hiddenPercent.get()}%` }, { translateY: dragOffset.get() }],
   }));
 
   return (
@@ -93,8 +100,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
       </Animated.View>
       <Animated.View
         aria-hidden={!isTop}
-        entering={SlideInDown.duration(DURATIONS_MS.sheetEnter)}
-        exiting={SlideOutDown.duration(DURATIONS_MS.sheetExit)}
+        exiting={SlideOutDown.duration(DURATIONS_MS.sheetExit).easing(Easing.quad)}
         pointerEvents="box-none"
         style={[styles.frame, { paddingTop: insets.top + SPACING.lg }]}
       >

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Cook } from '@domain/cooks/cook';
@@ -32,8 +32,7 @@ export function CookSearchPanel({ cooks }: { cooks: readonly Cook[] }): ReactEle
   // React Compiler would cache the index together with the search, and rebuild it on each keystroke.
   const searchIndex = useMemo(() => buildCookSearchIndex(cooks, grills), [cooks, grills]);
   const [search, setSearch] = useState(EMPTY_COOK_SEARCH);
-  const deferredSearch = useDeferredValue(search);
-  const matches = searchCooks(searchIndex, deferredSearch);
+  const matches = searchCooks(searchIndex, search);
 
   return (
     <>
@@ -51,7 +50,7 @@ export function CookSearchPanel({ cooks }: { cooks: readonly Cook[] }): ReactEle
         onChange={(changes) => setSearch({ ...search, ...changes })}
       />
       {matches.length > 0 ? (
-        <CookList cooks={matches} scrollResetKey={deferredSearch} />
+        <CookList cooks={matches} scrollResetKey={search} />
       ) : (
         <NoMatches onClear={() => setSearch(EMPTY_COOK_SEARCH)} />
       )}

@@ -56,9 +56,7 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
       containerStyle={styles.container}
     >
       {/* The end of a swipe is not a press on the card. */}
-      <View pointerEvents={isRevealed ? 'none' : 'auto'}>
-        <CookCard cook={cook} onComplete={completeCook} />
-      </View>
+      <CookCard cook={cook} isDisabled={isRevealed} onComplete={completeCook} />
     </Swipeable>
   );
 }

@@ -45,8 +45,6 @@ export function InteractiveChart({
     // A vertical movement fails the gesture, and leaves the touch to the scroll view.
     activeOffsetX: TOUCH_SLOP,
     failOffsetY: TOUCH_SLOP,
-    // @ts-expect-error -- Typed as a detector prop only, but each config update resets that prop.
-    touchAction: 'pan-y',
     onUpdate: ({ x }) => setSelectedIndex(findNearestIndex(plottedEntries, x - PLOT_INSETS.left)),
     onFinalize: () => setSelectedIndex(-1),
   });
@@ -67,6 +65,7 @@ export function InteractiveChart({
       <View
         accessible
         role="img"
+        testID="temperature-chart"
         aria-label={summary}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
