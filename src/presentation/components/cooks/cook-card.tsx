@@ -21,7 +21,12 @@ interface CookCardProps {
 
 const COMPLETE_ACTIONS = [{ name: 'complete', label: texts.cooks.complete }];
 
-export function CookCard({ cook, showsYear = false, isDisabled = false, onComplete }: CookCardProps): ReactElement {
+export function CookCard({
+  cook,
+  showsYear = false,
+  isDisabled = false,
+  onComplete,
+}: CookCardProps): ReactElement {
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const grillName = useGrillName(cook.grillId);
@@ -46,7 +51,7 @@ export function CookCard({ cook, showsYear = false, isDisabled = false, onComple
       onAccessibilityAction={onComplete}
       onPress={() => navigation.navigate('CookDetail', { cookId: cook.id })}
     >
-      <CookSummary cook={cook} subtitle={`${grillName} · ${dateText}`} />
+      <CookSummary cook={cook} subtitle={grillName} dateText={dateText} />
     </Pressable>
   );
 }

@@ -11,6 +11,7 @@ import { Cover } from '@presentation/components/photos/cover';
 import { Text } from '@presentation/components/text/text';
 import { useIsLargeText } from '@presentation/hooks/use-font-scale';
 import { useFormatters } from '@presentation/hooks/use-formatters';
+import { useIsNarrow } from '@presentation/hooks/use-is-narrow';
 import type { Formatters } from '@presentation/i18n/formatters';
 import { RADII, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
@@ -25,11 +26,19 @@ export function getCookTimeText(cook: Cook, formatters: Formatters): string {
   return minutes === null ? '' : formatters.formatCookDuration(minutes);
 }
 
+interface CookSummaryProps {
+  cook: Cook;
+  subtitle: string;
+  /** Follows `subtitle`, and stays whole when that is truncated. */
+  dateText?: string;
+}
+
 /** The look of a cook's card. `CookCard` makes it pressable. */
-export function CookSummary({ cook, subtitle }: { cook: Cook; subtitle: string }): ReactElement {
+export function CookSummary({ cook, subtitle, dateText }: CookSummaryProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
+  const hasSmallCover = useIsNarrow() || isLargeText;
 
   return (
     <View style={styles.card}>
@@ -37,8 +46,8 @@ export function CookSummary({ cook, subtitle }: { cook: Cook; subtitle: string }
         photoId={cook.photoIds[0]}
         variant="thumbnail"
         art={getFoodArt(cook)}
-        iconSize={isLargeText ? 30 : 42}
-        style={[styles.cover, isLargeText && styles.smallCover]}
+        iconSize={hasSmallCover ? 30 : 42}
+        style={[styles.cover, hasSmallCover && styles.smallCover]}
       />
       <View style={styles.details}>
         <Row gap="xs" style={styles.titleRow}>
@@ -54,9 +63,16 @@ export function CookSummary({ cook, subtitle }: { cook: Cook; subtitle: string }
             </Row>
           )}
         </Row>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {subtitle}
-        </Text>
+        <View style={!isLargeText && styles.subtitleRow}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+          {dateText !== undefined && (
+            <Text variant="caption" color="textMuted" style={styles.date}>
+              {isLargeText ? dateText : `· ${dateText}`}
+            </Text>
+          )}
+        </View>
         <Row isWrapping gap="xs" style={styles.statusRow}>
           <StatusTag status={cook.status} />
           {cook.status === 'in_progress' ? (
@@ -73,10 +89,13 @@ export function CookSummary({ cook, subtitle }: { cook: Cook; subtitle: string }
 const useStyles = createStylesHook((colors) => ({
   card: { ...getCardStyle(colors), flexDirection: 'row', gap: SPACING.md, padding: SPACING.sm },
   cover: { width: 92, height: 92, borderRadius: RADII.field },
-  smallCover: { width: 60, height: 60 },
+  smallCover: { width: 68, height: 68 },
   details: { flex: 1, justifyContent: 'center', gap: 2, paddingRight: 6 },
   titleRow: { alignItems: 'flex-start' },
   title: { flex: 1 },
+  subtitleRow: { flexDirection: 'row', gap: SPACING.xs },
+  subtitle: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   rating: { paddingTop: 2 },
   statusRow: { justifyContent: 'space-between', marginTop: 6 },
 }));

@@ -39,7 +39,7 @@ export function LiveBanner({
       </View>
       <Row gap="xs">
         <View style={styles.dot} />
-        <Text variant="overline" color="onMedia" numberOfLines={1} style={styles.text}>
+        <Text variant="overline" color="onMedia" numberOfLines={2} style={styles.text}>
           {overline}
         </Text>
       </Row>

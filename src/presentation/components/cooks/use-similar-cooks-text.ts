@@ -1,6 +1,7 @@
 import type { SimilarityCriteria } from '@domain/planning/similar-cooks';
 import { texts } from '@presentation/i18n';
 import { formatTotalDuration } from '@presentation/i18n/format-duration';
+import { preventLineBreaks } from '@presentation/i18n/prevent-line-breaks';
 
 import { useSimilarCooks } from './use-similar-cooks';
 
@@ -10,8 +11,8 @@ export function useSimilarCooksText(cook: SimilarityCriteria): string | null {
   if (summary === null) return null;
 
   const { took, range, scaled } = texts.cookForm.similarCooks;
-  const minText = formatTotalDuration(summary.minMinutes);
-  const maxText = formatTotalDuration(summary.maxMinutes);
+  const minText = preventLineBreaks(formatTotalDuration(summary.minMinutes));
+  const maxText = preventLineBreaks(formatTotalDuration(summary.maxMinutes));
   const text = took(summary.cookCount, minText === maxText ? minText : range(minText, maxText));
   return summary.isScaled ? scaled(text) : text;
 }

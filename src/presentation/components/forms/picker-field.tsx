@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { matchesQuery } from '@domain/search/search-text';
 import type { Option } from '@presentation/components/controls/option';
@@ -30,6 +30,8 @@ interface PickerFieldProps<Value extends string> extends FieldProps {
   addAction?: { label: string; onPress: () => void };
 }
 
+const MAX_HEIGHT_RATIO = 0.88;
+
 // VoiceOver reads the library's list as one element, so the field also steps through its options.
 const STEP_ACTIONS = [
   { name: 'next', label: texts.common.fields.nextOption },
@@ -51,6 +53,8 @@ export function PickerField<Value extends string>({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // In points: Yoga resolves a percentage against the space below the field, not the screen.
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
   const dropdownRef = useRef<IDropdownRef>(null);
   const [query, setQuery] = useState('');
 
@@ -154,7 +158,8 @@ export function PickerField<Value extends string>({
         autoScroll={false}
         activeColor="transparent"
         backgroundColor={colors.backdrop}
-        containerStyle={[styles.sheet, isSearchable && styles.tallSheet]}
+        // A fixed height keeps the matches above the keyboard.
+        containerStyle={[styles.sheet, { maxHeight }, isSearchable && { height: maxHeight }]}
       />
     </FieldFrame>
   );
@@ -167,10 +172,7 @@ const useStyles = createStylesHook((colors) => ({
     position: 'absolute',
     bottom: 0,
     left: 'auto',
-    maxHeight: '88%',
   },
-  // A fixed height keeps the matches above the keyboard.
-  tallSheet: { height: '88%' },
   search: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.xs },
   noMatches: { padding: SPACING.md },

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { COLUMN_STYLE, GUTTER, SPACING } from '@presentation/theme/metrics';
 
+import { ListCell } from './list-cell';
+
 function Separator(): ReactElement {
   return <View style={{ height: 10 }} />;
 }
@@ -32,6 +34,7 @@ export function CardList<Item>({ scrollResetKey, ...props }: CardListProps<Item>
     <View style={[COLUMN_STYLE, { flex: 1 }]}>
       <FlashList
         ref={listRef}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={Separator}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: SPACING.xxl }}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from '@presentation/components/controls/icon-button';
 import { Text } from '@presentation/components/text/text';
@@ -25,15 +25,29 @@ interface SheetHeaderProps {
   onClose: (() => unknown) | undefined;
 }
 
+/** Tells a screen reader that the sheet has opened. */
 export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement {
   const styles = useStyles();
+  const titleRef = useRef<ComponentRef<typeof View>>(null);
+
+  useEffect(() => {
+    // VoiceOver needs its focus moved. TalkBack moves its own once the screen behind is hidden.
+    if (Platform.OS === 'ios' && titleRef.current !== null) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    } else {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [title]);
+
   return (
     <View style={styles.header}>
       <View style={styles.grabber} />
       <View style={styles.row}>
-        <Text role="heading" variant="heading" style={styles.title}>
-          {title}
-        </Text>
+        <View ref={titleRef} accessible role="heading" style={styles.title}>
+          <Text variant="heading" numberOfLines={3}>
+            {title}
+          </Text>
+        </View>
         {onClose !== undefined && (
           <IconButton variant="plain" icon="close" label={texts.common.close} onPress={onClose} />
         )}

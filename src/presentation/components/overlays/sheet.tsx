@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Pressable } from '@presentation/components/controls/pressable';
 import { Text } from '@presentation/components/text/text';
+import { useBackPress } from '@presentation/hooks/use-back-press';
 import { texts } from '@presentation/i18n';
 import { DURATIONS_MS, GUTTER, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
@@ -47,16 +48,7 @@ export function Sheet({ sheet, isTop }: { sheet: OpenSheet; isTop: boolean }): R
     if (!hasChanges || (await confirmDiscard())) sheet.closeSheet();
   }
 
-  const onBackPress = useEffectEvent(() => {
-    if (isTop) void dismissSheet();
-    return isTop;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => onBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(isTop, dismissSheet);
 
   // SlideInDown travels the window's height, so a short sheet would show only in its last frames.
   useEffect(() => {

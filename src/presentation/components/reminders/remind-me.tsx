@@ -6,11 +6,11 @@ import { texts } from '@presentation/i18n';
 
 import { TimerCountdown } from './timer-countdown';
 import { TimerPresets } from './timer-presets';
-import { useReminders } from './use-reminders';
+import { useCookTimer } from './use-cook-timer';
 
 /** Sets, shows and cancels the timer of a cook in progress. */
 export function RemindMe({ cookId }: { cookId: string }): ReactElement {
-  const timer = useReminders(({ timers }) => timers.find((item) => item.cookId === cookId));
+  const timer = useCookTimer(cookId);
   return (
     <Column>
       <SectionHeader title={texts.reminders.timer.title} />

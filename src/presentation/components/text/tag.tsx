@@ -36,6 +36,7 @@ export function Tag({ label, icon, tone = 'primary' }: TagProps): ReactElement {
 const styles = StyleSheet.create({
   tag: {
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -1,6 +1,6 @@
 /* eslint-disable no-restricted-imports -- This file defines the themed replacement. */
 import { type ComponentProps, type ReactElement, use } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 
 import { FontScaleContext } from '@presentation/hooks/use-font-scale';
 import {
@@ -31,6 +31,8 @@ export function TextInput({
       aria-label={label}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
+      // iOS ignores cursorColor. On Android selectionColor is an opaque highlight behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       maxFontSizeMultiplier={maxScale}
       {...props}
       style={[

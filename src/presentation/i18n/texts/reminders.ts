@@ -26,6 +26,7 @@ export const reminders = {
     cancel: 'Cancel reminder',
     due: 'Time to check',
     dismiss: 'Dismiss reminder',
+    badge: { remaining: (duration: string) => `In ${duration}`, due: 'Check now' },
     exactAlarms: {
       title: 'This reminder may arrive late',
       message: 'Allow alarms and reminders so that it rings on time.',

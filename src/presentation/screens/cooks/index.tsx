@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { selectSortedCooks } from '@application/logbook/logbook-selectors';
@@ -7,6 +8,7 @@ import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { Screen } from '@presentation/components/layout/screen';
 import { ScrollContent } from '@presentation/components/layout/scroll-content';
 import { useLogbook } from '@presentation/hooks/use-application';
+import { useBackPress } from '@presentation/hooks/use-back-press';
 import { texts } from '@presentation/i18n';
 import { useAppNavigation } from '@presentation/navigation/routes';
 
@@ -20,8 +22,12 @@ export function CooksScreen(): ReactElement {
   const [isSearching, setIsSearching] = useState(false);
   const { empty, search } = texts.cooks;
   const isEmpty = cooks.length === 0;
+  const isFocused = useIsFocused();
+  useBackPress(isFocused && isSearching, () => setIsSearching(false));
 
   function openNewCook(): void {
+    // A search would hide the cook that is about to be saved.
+    setIsSearching(false);
     navigation.navigate('CookForm', {});
   }
 

@@ -113,15 +113,20 @@ describe('any status', () => {
 });
 
 describe.each(['planned', 'in_progress'])('status %s', (status) => {
-  test('shows similar cooks and the "Next time" note of the source cook', async () => {
+  test('shows how long similar cooks took', async () => {
     const setup = { proteins: ['beef'], technique: 'low_and_slow' };
-    const source = buildCook({ ...setup, nextTimeNote: 'Wrap later' });
-    await openCook(buildCook({ ...setup, status, sourceCookId: source.id }), {
+    await openCook(buildCook({ ...setup, status }), { records: { cooks: [buildCook(setup)] } });
+
+    expect(await screen.findByText('Your similar cook took 1 h')).toBeOnTheScreen();
+  });
+
+  test('shows the "Next time" note of the source cook', async () => {
+    const source = buildCook({ nextTimeNote: 'Wrap later' });
+    await openCook(buildCook({ status, sourceCookId: source.id }), {
       records: { cooks: [source] },
     });
 
-    expect(await screen.findByText('Your similar cook took 1 h')).toBeOnTheScreen();
-    expect(screen.getByText('Wrap later')).toBeOnTheScreen();
+    expect(await screen.findByText('Wrap later')).toBeOnTheScreen();
   });
 
   test('offers "Share card" only after Complete', async () => {
@@ -152,6 +157,19 @@ describe('starting and running', () => {
     await pressButton('Camera');
 
     expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    [10, 'In 20 min'],
+    [30, 'Check now'],
+  ])('%i minutes into a 30-minute reminder, the header shows "%s"', async (minutes, text) => {
+    const { clock, appLifecycle } = await openCook(buildCook({ status: 'in_progress' }));
+    await pressButton('Remind me in 30 minutes');
+
+    clock.advanceMinutes(minutes);
+    await act(async () => appLifecycle.emitForeground());
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('a timer tick re-renders only the timer', async () => {

@@ -15,6 +15,7 @@ import { useFormatters } from '@presentation/hooks/use-formatters';
 import { useNow } from '@presentation/hooks/use-now';
 import { texts } from '@presentation/i18n';
 import type { Formatters } from '@presentation/i18n/formatters';
+import { preventLineBreaks } from '@presentation/i18n/prevent-line-breaks';
 import { CONTROL_SIZES, SPACING } from '@presentation/theme/metrics';
 
 import { CookTags } from './cook-tags';
@@ -26,8 +27,10 @@ function getScheduleText(cook: Cook, now: Date, formatters: Formatters): string 
     ? formatters.formatDateTime
     : formatters.formatFullDateTime;
   if (end === null || end === start) return formatStart(start);
-  const formatEnd = isSameDay(start, end) ? formatters.formatTime : formatters.formatDateTime;
-  return texts.cookDetail.timeRange(formatStart(start), formatEnd(end));
+  const endText = isSameDay(start, end)
+    ? preventLineBreaks(formatters.formatTime(end))
+    : formatters.formatDateTime(end);
+  return texts.cookDetail.timeRange(formatStart(start), endText);
 }
 
 interface CookOverviewProps {

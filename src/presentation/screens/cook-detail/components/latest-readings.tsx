@@ -8,6 +8,7 @@ import { convertFromCelsius } from '@domain/units/temperature';
 import { getCardStyle } from '@presentation/components/layout/card';
 import { Text } from '@presentation/components/text/text';
 import { useFormatters } from '@presentation/hooks/use-formatters';
+import { useIsNarrow } from '@presentation/hooks/use-is-narrow';
 import { useNow } from '@presentation/hooks/use-now';
 import { texts } from '@presentation/i18n';
 import { formatTotalDuration } from '@presentation/i18n/format-duration';
@@ -48,6 +49,7 @@ interface LatestReadingsProps {
 export function LatestReadings({ timeline, targetTempC }: LatestReadingsProps): ReactElement {
   const styles = useStyles();
   const formatters = useFormatters();
+  const valueVariant = useIsNarrow() ? 'heading' : 'title';
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const { figures, readings } = texts.cookDetail;
   const meatEntry = timeline.entries.findLast((entry) => entry.meatTempC !== null);
@@ -76,7 +78,7 @@ export function LatestReadings({ timeline, targetTempC }: LatestReadingsProps): 
           <Text variant="overline" weight={600} color="textMuted" maxScale={1.5}>
             {label}
           </Text>
-          <Text variant="heading" weight={800} align="center" maxScale={1.4}>
+          <Text variant={valueVariant} weight={800} align="center" maxScale={1.1}>
             {celsius === null ? readings.missing : formatters.formatTemperature(celsius)}
           </Text>
           <Text variant="caption" color="textMuted" align="center" maxScale={1.4}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getCookInstant } from '@domain/cooks/cook-times';
 import { IconButton } from '@presentation/components/controls/icon-button';
@@ -12,6 +12,8 @@ import { Screen } from '@presentation/components/layout/screen';
 import { ScrollContent } from '@presentation/components/layout/scroll-content';
 import { PhotoStrip } from '@presentation/components/photos/photo-strip';
 import { RemindMe } from '@presentation/components/reminders/remind-me';
+import { TimerBadge } from '@presentation/components/reminders/timer-badge';
+import { useCookTimer } from '@presentation/components/reminders/use-cook-timer';
 import { Text } from '@presentation/components/text/text';
 import { texts } from '@presentation/i18n';
 
@@ -25,6 +27,9 @@ import { ENTRY_ICONS } from './timeline/entry-display';
 import { EventButtons } from './timeline/event-buttons';
 import { type CookViewProps, useHeaderActions } from '../hooks/use-header-actions';
 
+/** The scroll offset at which the banner's title has left the screen. */
+const TITLE_SCROLL_OFFSET = 72;
+
 export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
   const actions = useHeaderActions({ cook, onDelete });
   const grillName = useGrillName(cook.grillId);
@@ -32,15 +37,28 @@ export function LiveCook({ cook, onDelete }: CookViewProps): ReactElement {
   const similarCooksText = useSimilarCooksText(cook);
   const { openNewEntry } = useEntryActions(cook);
   const timeline = useTimeline(cook.id);
+  const timer = useCookTimer(cook.id);
+  const [isScrolled, setIsScrolled] = useState(false);
 
   return (
     <Screen
+      title={isScrolled && timer === undefined ? cook.title : undefined}
       leadingButton="back"
-      actions={actions.map((action) => (
-        <IconButton key={action.label} {...action} />
-      ))}
+      actions={
+        <>
+          {timer !== undefined && <TimerBadge key={timer.fireAt} fireAt={timer.fireAt} />}
+          {actions.map((action) => (
+            <IconButton key={action.label} {...action} />
+          ))}
+        </>
+      }
     >
-      <ScrollContent>
+      <ScrollContent
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+      >
         <LiveBanner
           size="large"
           overline={`${texts.cooks.statuses.in_progress} · ${grillName}`}

@@ -47,7 +47,8 @@ export function RatingStars({ cook, iconSize }: { cook: Cook; iconSize: number }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  // The negative margin aligns the outer stars, and not their touch targets, with the gutters.
+  row: { flexDirection: 'row', marginHorizontal: -10 },
   star: {
     width: CONTROL_SIZES.touchTarget,
     height: CONTROL_SIZES.touchTarget,

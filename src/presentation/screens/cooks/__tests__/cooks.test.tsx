@@ -156,6 +156,15 @@ describe('search', () => {
     expect(listCardNames()).toEqual([expect.stringMatching(/^Wings/)]);
   });
 
+  test('ends when a new cook is started, so that it cannot hide that cook', async () => {
+    await fillField('Search cooks', 'wing');
+
+    await pressButton('New cook');
+    await pressButton('Close');
+
+    expect(listCardNames()).toHaveLength(2);
+  });
+
   test('narrows the list by a filter', async () => {
     await pressButton('Protein');
     await chooseRadio('Beef');

@@ -4,6 +4,7 @@ import type { EntryKind, TimelineEntry } from '@domain/timeline/timeline-entry';
 import type { IconName } from '@presentation/components/art/icon';
 import { texts } from '@presentation/i18n';
 import type { Formatters } from '@presentation/i18n/formatters';
+import { preventLineBreaks } from '@presentation/i18n/prevent-line-breaks';
 
 export const ENTRY_ICONS: Record<EntryKind, IconName> = {
   reading: { material: 'thermometer' },
@@ -25,7 +26,9 @@ export function getEntryTitle(
   const parts: string[] = [];
   if (entry.meatTempC !== null) parts.push(`${figures.meat} ${formatTemperature(entry.meatTempC)}`);
   if (entry.pitTempC !== null) parts.push(`${figures.pit} ${formatTemperature(entry.pitTempC)}`);
-  return parts.length === 0 ? timeline.kinds[entry.kind] : parts.join(separator);
+  return parts.length === 0
+    ? timeline.kinds[entry.kind]
+    : parts.map(preventLineBreaks).join(separator);
 }
 
 /** Returns the time of day, after the weekday when the entry is not on the day of `startAt`. */

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { EntryFields } from '@application/timeline/timeline-operations';
 import type { Cook } from '@domain/cooks/cook';
@@ -12,6 +11,7 @@ import { useForm } from '@presentation/components/forms/use-form';
 import { useSheetGuard } from '@presentation/components/overlays/use-sheet-guard';
 import { useApplication } from '@presentation/hooks/use-application';
 import { useFormatters } from '@presentation/hooks/use-formatters';
+import { useIsNarrow } from '@presentation/hooks/use-is-narrow';
 import { texts } from '@presentation/i18n';
 
 import { createEntrySchema, getEntryValues } from './entry-form-schema';
@@ -27,9 +27,6 @@ interface EntryFormProps {
   onClose: () => void;
 }
 
-/** Below this frame width, "184.5" does not fit half a row in the largest type. */
-const NARROW_FRAME_WIDTH = 360;
-
 export function EntryForm({
   cook,
   kind,
@@ -41,7 +38,7 @@ export function EntryForm({
   const { clock } = useApplication().services;
   const formatters = useFormatters();
   const { entryForm, figures, timeline } = texts.cookDetail;
-  const isNarrow = useSafeAreaFrame().width < NARROW_FRAME_WIDTH;
+  const isNarrow = useIsNarrow();
   const isNew = entry === undefined;
   const isTimeRequired = !isNew || cook.status !== 'in_progress';
   const initialValues = getEntryValues(entry, formatters);

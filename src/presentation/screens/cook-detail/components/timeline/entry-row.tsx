@@ -47,10 +47,10 @@ export function EntryRow({ entry, startAt, isLast, onPress }: EntryRowProps): Re
       </View>
       <View style={styles.content}>
         <View style={!isLargeText && styles.titleRow}>
-          <Text weight={700} style={styles.title}>
+          <Text weight={700} style={!isLargeText && styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" style={styles.time}>
             {timeText}
           </Text>
         </View>
@@ -80,5 +80,6 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flex: 1 },
+  time: { flexShrink: 0 },
 }));

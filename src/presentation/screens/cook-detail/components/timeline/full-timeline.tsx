@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { TimelineEntry } from '@domain/timeline/timeline-entry';
+import { ListCell } from '@presentation/components/layout/list-cell';
 
 import { EntryRow } from './entry-row';
 import { useTimeline } from '../../hooks/use-timeline';
@@ -27,6 +28,7 @@ export function FullTimeline({ cookId, startAt, onPressEntry }: FullTimelineProp
       <FlashList
         data={entries}
         nestedScrollEnabled
+        CellRendererComponent={ListCell}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item, index }) => (
           <EntryRow
