@@ -29,6 +29,12 @@
       [data-testid='temperature-chart'] {
         touch-action: pan-y !important;
       }
+      /* A covered screen keeps its layout, as on a phone. With rows of zero height, a list would
+         render all of them and lose its scroll offset. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       * {
         scrollbar-width: none;
       }
