@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@presentation/components/art/icon';
 import { Pressable } from '@presentation/components/controls/pressable';
@@ -19,6 +19,9 @@ const TABS: { name: keyof TabParams; icon: IconName; selectedIcon: IconName }[] 
   { name: 'Settings', icon: 'settings-outline', selectedIcon: 'settings' },
 ];
 
+/** iOS's inset has room above the home indicator. Android's three buttons fill theirs. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
 
@@ -29,7 +32,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) }]}>
+    <View
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }]}
+    >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon, selectedIcon }) => {
           const isSelected = state.routes[state.index]?.name === name;

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ReduceMotion } from 'react-native-reanimated';
 
 import type { Cook } from '@domain/cooks/cook';
 import { Icon } from '@presentation/components/art/icon';
@@ -11,6 +12,9 @@ import { Text } from '@presentation/components/text/text';
 import { texts } from '@presentation/i18n';
 import { RADII, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
+
+// A card that closed within one frame would take the tap that closed it as a press.
+const ANIMATION_OPTIONS = { reduceMotion: ReduceMotion.Never };
 
 /** The card of a planned or in-progress cook: swiping left shows "Complete". */
 export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
@@ -48,6 +52,7 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
     <Swipeable
       ref={swipeableRef}
       testID={`swipe-${cook.id}`}
+      animationOptions={ANIMATION_OPTIONS}
       overshootRight={false}
       rightThreshold={40}
       renderRightActions={renderAction}
