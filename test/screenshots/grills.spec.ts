@@ -1,5 +1,5 @@
-import { chooseRadio, getButton, getField, openTab } from '../e2e/preview';
 import { captureStates } from './capture';
+import { chooseRadio, getButton, getField, openTab } from '../e2e/preview';
 
 captureStates('grills', 'dataset=sample', async (page, capture) => {
   await openTab(page, 'Grills');
@@ -11,6 +11,12 @@ captureStates('grills', 'dataset=sample', async (page, capture) => {
   await getButton(page, 'Done').tap();
   await getButton(page, 'Delete grill').tap();
   await capture('grill-delete-blocked');
+  await getButton(page, 'Reassign cooks').tap();
+  await capture('grill-reassign-target');
+  await getButton(page, 'The offset').tap();
+  await capture('grill-reassign-confirm');
+  await getButton(page, 'Move cooks').tap();
+  await capture('grill-delete');
 });
 
 captureStates('new grill', 'dataset=sample&storage=full', async (page, capture) => {

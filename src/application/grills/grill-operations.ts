@@ -2,6 +2,7 @@ import type { ApplicationCore } from '@application/application-core';
 import { selectGrillUsage } from '@application/logbook/logbook-selectors';
 import type { WriteResult } from '@application/logbook/logbook-store';
 import { getNextMetadata } from '@application/logbook/next-metadata';
+import { cookSchema } from '@domain/cooks/cook';
 import { type Grill, grillSchema } from '@domain/grills/grill';
 import { markDeleted, type RecordFields } from '@domain/records/record';
 
@@ -15,6 +16,28 @@ export function saveGrill(
     const fields = buildFields(records.grills.get(grillId));
     const metadata = getNextMetadata(records, grillId, services.clock.getNow());
     return { grills: [grillSchema.parse({ ...fields, ...metadata })] };
+  });
+}
+
+/** Moves every cook of one grill to another in one write. Fails when `toGrillId` is deleted. */
+export function reassignCooks(
+  { logbook, services }: ApplicationCore,
+  fromGrillId: string,
+  toGrillId: string,
+): Promise<WriteResult> {
+  return logbook.getState().writeRecords((records) => {
+    if (!records.grills.has(toGrillId)) throw new Error(`No grill has toGrillId ${toGrillId}`);
+    const now = services.clock.getNow();
+    const cooks = [...records.cooks.values()]
+      .filter((cook) => cook.grillId === fromGrillId)
+      .map((cook) =>
+        cookSchema.parse({
+          ...cook,
+          grillId: toGrillId,
+          ...getNextMetadata(records, cook.id, now),
+        }),
+      );
+    return { cooks };
   });
 }
 

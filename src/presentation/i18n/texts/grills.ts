@@ -61,4 +61,13 @@ export const grills = {
     blockedMessage: (count: number) =>
       `Used by ${formatCount(count, 'cook')}; reassign or delete them first`,
   },
+  reassignment: {
+    action: 'Reassign cooks',
+    targetTitle: 'Move them to which grill?',
+    title: (count: number) => `Move ${formatCount(count, 'cook')}?`,
+    message: (fromName: string, toName: string) =>
+      `Every cook on ${fromName} will count for ${toName} instead. This can't be undone.`,
+    confirm: 'Move cooks',
+    done: (count: number) => `Moved ${formatCount(count, 'cook')}`,
+  },
 };

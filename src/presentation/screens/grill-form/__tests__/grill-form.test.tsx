@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCook, buildGrill } from '@test/builders';
+import { buildCook, buildGrill, createTestId, TEST_NOW } from '@test/builders';
 import {
   chooseRadio,
   fillField,
@@ -128,6 +128,52 @@ test('an unused grill is deleted after confirmation', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('No grills yet')).toBeOnTheScreen();
+});
+
+describe('a grill with cooks', () => {
+  const OFFSET = buildGrill({ id: createTestId(), name: 'The offset' });
+  const KAMADO = buildGrill({ id: createTestId(), name: 'Big red' });
+  const OWN_COOK = buildCook();
+  const OTHER_COOK = buildCook({ grillId: KAMADO.id });
+
+  async function chooseTargetGrill() {
+    const services = await renderApp({
+      records: { grills: [buildGrill(), OFFSET, KAMADO], cooks: [OWN_COOK, OTHER_COOK] },
+    });
+    await openTab('Grills');
+    await pressButton(/^Backyard kettle/);
+    await pressButton('Delete grill');
+    await pressButton('Reassign cooks');
+    await pressButton('The offset');
+    return services;
+  }
+
+  test('moves only its own cooks to the chosen grill', async () => {
+    const services = await chooseTargetGrill();
+
+    await pressButton('Move cooks');
+
+    const movedCook = { ...OWN_COOK, grillId: OFFSET.id, updatedAt: TEST_NOW.toISOString() };
+    const { cooks } = await readStoredRecords(services);
+    expect(cooks).toEqual(expect.arrayContaining([movedCook, OTHER_COOK]));
+  });
+
+  test('keeps its cooks when the move is cancelled', async () => {
+    const services = await chooseTargetGrill();
+
+    await pressButton('Cancel');
+
+    expect((await readStoredRecords(services)).cooks).toContainEqual(OWN_COOK);
+  });
+
+  test('is deleted once its cooks are moved', async () => {
+    const services = await chooseTargetGrill();
+    await pressButton('Move cooks');
+
+    await pressButton('Delete');
+
+    expect((await readStoredRecords(services)).grills).toHaveLength(2);
+  });
 });
 
 test("a grill's card shows its cooks and hours", async () => {

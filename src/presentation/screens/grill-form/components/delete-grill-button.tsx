@@ -10,6 +10,8 @@ import { useWriteFeedback } from '@presentation/hooks/use-write-feedback';
 import { texts } from '@presentation/i18n';
 import { SPACING } from '@presentation/theme/metrics';
 
+import { useReassignmentOffer } from '../hooks/use-reassignment-offer';
+
 interface DeleteGrillButtonProps {
   grill: Grill;
   onDeleted: () => void;
@@ -17,17 +19,14 @@ interface DeleteGrillButtonProps {
 
 export function DeleteGrillButton({ grill, onDeleted }: DeleteGrillButtonProps): ReactElement {
   const application = useApplication();
-  const { confirmAction, showMessage } = useOverlays();
+  const { confirmAction } = useOverlays();
+  const offerReassignment = useReassignmentOffer(grill);
   const checkWrite = useWriteFeedback();
   const { deletion } = texts.grills;
 
   async function requestDeletion(): Promise<void> {
     const usage = selectGrillUsage(application.logbook.getState()).get(grill.id);
-    if (usage !== undefined) {
-      const message = deletion.blockedMessage(usage.cookCount);
-      await showMessage({ title: deletion.blockedTitle, message });
-      return;
-    }
+    if (usage !== undefined && !(await offerReassignment(usage.cookCount))) return;
     const isConfirmed = await confirmAction({
       title: deletion.title(grill.name),
       message: deletion.message,
