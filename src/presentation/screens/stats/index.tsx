@@ -1,10 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import { type CalendarMonth, getCalendarMonth } from '@domain/stats/calendar-month';
+import { type CalendarMonth, getCalendarMonth, getMonthStart } from '@domain/stats/calendar-month';
 import { Button } from '@presentation/components/controls/button';
 import { EmptyState } from '@presentation/components/feedback/empty-state';
 import { Screen } from '@presentation/components/layout/screen';
-import { ScrollContent } from '@presentation/components/layout/scroll-content';
+import { CONTENT_STYLE } from '@presentation/components/layout/scroll-content';
+import { useFormatters } from '@presentation/hooks/use-formatters';
 import { useNow } from '@presentation/hooks/use-now';
 import { texts } from '@presentation/i18n';
 import { useAppNavigation } from '@presentation/navigation/routes';
@@ -16,11 +20,12 @@ import { TotalTiles } from './components/total-tiles';
 import { YearChart } from './components/year-chart';
 import { useMonthReport } from './hooks/use-month-report';
 
-const CLOCK_INTERVAL_MS = 60_000;
-
 export function StatsScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const currentMonth = getCalendarMonth(useNow(CLOCK_INTERVAL_MS));
+  const { formatMonth } = useFormatters();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const isMotionReduced = useReducedMotion();
+  const currentMonth = getCalendarMonth(useNow(millisecondsInMinute));
   // null follows the clock into the next month.
   const [pastMonth, setPastMonth] = useState<CalendarMonth | null>(null);
   const month = pastMonth ?? currentMonth;
@@ -31,6 +36,9 @@ export function StatsScreen(): ReactElement {
 
   function selectMonth(nextMonth: CalendarMonth): void {
     setPastMonth(nextMonth < currentMonth ? nextMonth : null);
+    AccessibilityInfo.announceForAccessibility(formatMonth(getMonthStart(nextMonth)));
+    // The year chart and the header's button are in reach while the month's totals are out of view.
+    scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
   }
 
   return (
@@ -42,12 +50,12 @@ export function StatsScreen(): ReactElement {
             label={texts.stats.thisMonth}
             variant="secondary"
             isPill
-            onPress={() => setPastMonth(null)}
+            onPress={() => selectMonth(currentMonth)}
           />
         )
       }
     >
-      <ScrollContent>
+      <ScrollView ref={scrollRef} contentContainerStyle={CONTENT_STYLE}>
         <MonthSelector
           title={title}
           hasNextMonth={!isCurrentMonth}
@@ -81,7 +89,7 @@ export function StatsScreen(): ReactElement {
           onSelect={selectMonth}
         />
         {hasCooks && <GrillTimeChart grillTimes={grillTimes} monthTitle={title} />}
-      </ScrollContent>
+      </ScrollView>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useColors } from '@presentation/theme/use-theme';
 
 const BAR_HEIGHT = 14;
-const BAR_START_COLOR = '#EE7A2E';
+export const BAR_START_COLOR = '#EE7A2E';
 /** Keeps a small value visible. */
 const MIN_PERCENT = 5;
 

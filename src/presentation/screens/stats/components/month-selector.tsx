@@ -21,14 +21,7 @@ export function MonthSelector({ title, hasNextMonth, onStep }: MonthSelectorProp
         label={texts.stats.previousMonth}
         onPress={() => onStep(-1)}
       />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="cardTitle"
-        align="center"
-        maxScale={1.6}
-        style={styles.title}
-      >
+      <Text role="heading" variant="cardTitle" align="center" maxScale={1.6} style={styles.title}>
         {title}
       </Text>
       <IconButton

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { CookTotals } from '@domain/stats/month-stats';
 import { GradientFill } from '@presentation/components/art/gradient-fill';
@@ -13,7 +14,7 @@ import { texts } from '@presentation/i18n';
 import { LIVE_GRADIENT } from '@presentation/theme/colors';
 import { SPACING } from '@presentation/theme/metrics';
 
-/** The window width, in points at the default text size, at which two tiles fit "142 h 30 min". */
+/** The screen width, in points at the default text size, at which two tiles fit "142 h 30 min". */
 const LARGE_VALUE_MIN_WIDTH = 385;
 
 interface TileProps {
@@ -25,7 +26,7 @@ interface TileProps {
 
 function Tile({ icon, label, value, isHighlighted = false }: TileProps): ReactElement {
   const isFullWidth = useIsLargeText();
-  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const scaledWidth = useSafeAreaFrame().width / useFontScale();
   const hasLargeValue = isFullWidth || scaledWidth >= LARGE_VALUE_MIN_WIDTH;
 
   return (

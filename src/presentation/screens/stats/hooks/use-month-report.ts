@@ -7,7 +7,7 @@ import type { Formatters } from '@presentation/i18n/formatters';
 
 export interface LabeledMonthCount extends MonthCount {
   name: string;
-  initial: string;
+  shortName: string;
 }
 
 interface LabeledMonthReport extends MonthReport {
@@ -29,7 +29,7 @@ function createLabeledReport(
       return {
         ...monthCount,
         name: formatters.formatMonthName(monthStart),
-        initial: formatters.formatMonthInitial(monthStart),
+        shortName: formatters.formatMonthInitial(monthStart),
       };
     }),
   };
