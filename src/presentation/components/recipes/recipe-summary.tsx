@@ -47,7 +47,7 @@ export function RecipeSummary({ recipe }: { recipe: Recipe }): ReactElement {
         </Row>
       </View>
       <View style={styles.details}>
-        <Text variant="cardTitle" numberOfLines={isLargeText ? 3 : 2}>
+        <Text variant="cardTitle" numberOfLines={isLargeText ? 5 : 3}>
           {recipe.name}
         </Text>
         {recipe.summary !== null && (

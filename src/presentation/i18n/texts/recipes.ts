@@ -36,7 +36,6 @@ export const recipes = {
   pluralUnits: { cup: 'cups', piece: 'pieces', pinch: 'pinches' },
   ingredients: 'Ingredients',
   steps: 'Steps',
-  ingredientCount: (count: number) => formatCount(count, 'ingredient'),
   servingCount: (count: number) => formatCount(count, 'serving'),
   stepLabel: (stepNumber: number) => `Step ${stepNumber}`,
   detail: {

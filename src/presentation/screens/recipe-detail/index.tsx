@@ -18,7 +18,7 @@ import { type ScreenProps, useAppNavigation } from '@presentation/navigation/rou
 
 import { IngredientList } from './components/ingredient-list';
 import { RecipeCooks } from './components/recipe-cooks';
-import { RecipeOverview } from './components/recipe-overview';
+import { RecipeIntro } from './components/recipe-intro';
 import { StepList } from './components/step-list';
 
 function KeepAwake(): null {
@@ -31,7 +31,7 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
   const application = useApplication();
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const { chooseOption, confirmAction, showToast } = useOverlays();
+  const { confirmAction, showToast } = useOverlays();
   const checkWrite = useWriteFeedback();
   const storedRecipe = useLogbook((state) => state.recipes.get(route.params.recipeId));
   // Keeps the recipe on screen from its deletion here until the screen has animated out.
@@ -60,16 +60,6 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
     showToast({ message: deletion.toast });
   }
 
-  async function openMenu(): Promise<void> {
-    const action = await chooseOption({
-      title: name,
-      options: [
-        { value: 'delete', label: deletion.action, icon: 'trash-outline', isDestructive: true },
-      ],
-    });
-    if (action === 'delete') await confirmDeletion();
-  }
-
   function startCook(): void {
     navigation.navigate('CookForm', { recipeId });
   }
@@ -81,12 +71,12 @@ export function RecipeDetailScreen({ route }: ScreenProps<'RecipeDetail'>): Reac
       art={getFoodArt(recipe)}
       actions={[
         { icon: 'create-outline', label: texts.common.edit, onPress: openForm },
-        { icon: 'ellipsis-horizontal', label: texts.common.moreActions, onPress: openMenu },
+        { icon: 'trash-outline', label: deletion.action, onPress: confirmDeletion },
       ]}
       footer={<Footer buttons={[{ label: detail.cookThis, icon: 'flame', onPress: startCook }]} />}
     >
       {isFocused && <KeepAwake />}
-      <RecipeOverview recipe={recipe} />
+      <RecipeIntro recipe={recipe} />
       {recipe.ingredients.length === 0 && recipe.steps.length === 0 && (
         <Notice
           icon="list"

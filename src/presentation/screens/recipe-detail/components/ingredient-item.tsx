@@ -27,7 +27,7 @@ const PLURAL_UNIT_LABELS: Record<IngredientUnit, string> = {
 };
 
 /** Returns "1½ cups", "2", "to taste" or an empty string. */
-function formatAmount(
+function getAmountText(
   { qty, unit }: Ingredient,
   scaleFactor: number,
   decimalSeparator: DecimalSeparator,
@@ -45,7 +45,7 @@ export function IngredientItem({ ingredient, scaleFactor }: IngredientItemProps)
   const { decimalSeparator } = useFormatters();
   const isLargeText = useIsLargeText();
   const [isChecked, setIsChecked] = useState(false);
-  const amountText = formatAmount(ingredient, scaleFactor, decimalSeparator);
+  const amountText = getAmountText(ingredient, scaleFactor, decimalSeparator);
 
   function toggleChecked(): void {
     haptics.playSelection();

@@ -11,7 +11,7 @@ import { texts } from '@presentation/i18n';
 import { SPACING } from '@presentation/theme/metrics';
 
 import { IngredientItem } from './ingredient-item';
-import { ServingsStepper } from './servings-stepper';
+import { ServingCountStepper } from './serving-count-stepper';
 
 /** The ingredients as a checklist. The stepper scales what is shown and stores nothing. */
 export function IngredientList({ recipe }: { recipe: Recipe }): ReactElement | null {
@@ -22,7 +22,9 @@ export function IngredientList({ recipe }: { recipe: Recipe }): ReactElement | n
   return (
     <Column gap="sm">
       <SectionHeader title={texts.recipes.ingredients}>
-        {recipe.servings !== null && <ServingsStepper servings={servings} onChange={setServings} />}
+        {recipe.servings !== null && (
+          <ServingCountStepper servings={servings} onChange={setServings} />
+        )}
       </SectionHeader>
       {servings !== baseServings && (
         <Row>

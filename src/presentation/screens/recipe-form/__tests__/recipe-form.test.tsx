@@ -125,19 +125,20 @@ test('keeps the exact value of a field that was not edited', async () => {
   expect(await saveRecipe(services)).toMatchObject({ name: 'Hot wings', targetCoreTempC: 93.333 });
 });
 
-test('removes an ingredient and a step', async () => {
-  const services = await openSavedRecipe({
-    ingredients: [{ name: 'Rum' }, { name: 'Lime' }],
-    steps: STEPS,
-  });
+test('removes an ingredient', async () => {
+  const services = await openSavedRecipe({ ingredients: [{ name: 'Rum' }, { name: 'Lime' }] });
 
   await pressButton('Remove ingredient 1');
+
+  expect((await saveRecipe(services)).ingredients).toMatchObject([{ name: 'Lime' }]);
+});
+
+test('removes a step', async () => {
+  const services = await openSavedRecipe({ steps: STEPS });
+
   await pressButton('Remove step 1');
 
-  expect(await saveRecipe(services)).toMatchObject({
-    ingredients: [{ name: 'Lime' }],
-    steps: [{ order: 0, text: 'Rub' }],
-  });
+  expect((await saveRecipe(services)).steps).toEqual([{ order: 0, text: 'Rub' }]);
 });
 
 test.each([

@@ -44,11 +44,6 @@ async function openWings(cooks = []) {
   return services;
 }
 
-async function requestDeletion() {
-  await pressButton('More actions');
-  await pressButton('Delete recipe');
-}
-
 describe('the list', () => {
   test('offers to add the first recipe', async () => {
     await openRecipes({});
@@ -149,7 +144,7 @@ describe('deletion', () => {
     const cook = buildCook({ recipeId: WINGS.id });
     const services = await openWings([cook]);
 
-    await requestDeletion();
+    await pressButton('Delete recipe');
     await pressButton('Delete');
 
     expect(await screen.findByText('No recipes yet')).toBeVisible();
@@ -164,7 +159,7 @@ describe('deletion', () => {
   test('keeps the recipe when it is cancelled', async () => {
     const services = await openWings();
 
-    await requestDeletion();
+    await pressButton('Delete recipe');
     await pressButton('Cancel');
 
     expect((await readStoredRecords(services)).recipes).toEqual([WINGS]);
@@ -174,7 +169,7 @@ describe('deletion', () => {
     await openWings([buildCook({ recipeId: WINGS.id })]);
     await pressButton(/^Texas brisket/);
     await pressButton(/Jerk wings/);
-    await requestDeletion();
+    await pressButton('Delete recipe');
     await pressButton('Delete');
     await screen.findByText('Recipe deleted');
 

@@ -12,7 +12,7 @@ function formatOptional(value: number | null, format: (value: number) => string)
   return value === null ? null : format(value);
 }
 
-export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactElement {
+export function RecipeIntro({ recipe }: { recipe: Recipe }): ReactElement {
   const { formatTotalDuration, formatTemperature } = useFormatters();
   const { prep, cook, core, serves } = texts.recipes.detail;
   // With ingredients, their stepper shows the servings.

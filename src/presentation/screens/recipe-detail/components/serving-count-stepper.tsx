@@ -9,12 +9,15 @@ import { texts } from '@presentation/i18n';
 import { RADII } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
 
-interface ServingsStepperProps {
+interface ServingCountStepperProps {
   servings: number;
   onChange: (servings: number) => void;
 }
 
-export function ServingsStepper({ servings, onChange }: ServingsStepperProps): ReactElement {
+export function ServingCountStepper({
+  servings,
+  onChange,
+}: ServingCountStepperProps): ReactElement {
   const styles = useStyles();
 
   function changeServings(nextServings: number): void {
