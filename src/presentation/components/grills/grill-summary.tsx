@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { findBrand } from '@domain/grills/brands';
 import type { Grill } from '@domain/grills/grill';
@@ -14,6 +15,9 @@ import { texts } from '@presentation/i18n';
 import { formatTotalDuration } from '@presentation/i18n/format-duration';
 import { RADII, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
+
+/** Below this screen width, in points, two tags only fit beside a smaller illustration. */
+const REGULAR_MIN_WIDTH = 360;
 
 /** Returns "31 cooks · 142 h". Minutes show only below an hour. */
 export function getUsageText(usage: GrillUsage | undefined): string {
@@ -33,18 +37,17 @@ interface GrillSummaryProps {
 export function GrillSummary({ grill, usage }: GrillSummaryProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isCompact = useSafeAreaFrame().width < REGULAR_MIN_WIDTH || isLargeText;
   const brand = findBrand(grill.brandId);
 
   return (
     <View style={styles.card}>
-      <View style={styles.illustration}>
-        <GrillIllustration type={grill.type} size={isLargeText ? 56 : 94} />
+      <View style={[styles.illustration, isLargeText && styles.topIllustration]}>
+        <GrillIllustration type={grill.type} size={isCompact ? 64 : 94} />
       </View>
       <View style={styles.details}>
         <View>
-          <Text variant="cardTitle" numberOfLines={3}>
-            {grill.name}
-          </Text>
+          <Text variant="cardTitle">{grill.name}</Text>
           {brand !== undefined && (
             <Text variant="caption" color="textMuted">
               {brand.name}
@@ -73,5 +76,6 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.illustrationTint,
   },
+  topIllustration: { alignSelf: 'flex-start' },
   details: { flex: 1, justifyContent: 'center', gap: SPACING.sm, paddingVertical: SPACING.xs },
 }));

@@ -22,6 +22,7 @@ function GrillCard({ grill }: { grill: Grill }): ReactElement {
     grill.name,
     findBrand(grill.brandId)?.name,
     grill.type === null ? undefined : texts.grills.types[grill.type],
+    grill.fuel === null ? undefined : texts.grills.fuels[grill.fuel],
     getUsageText(usage),
   ];
 
