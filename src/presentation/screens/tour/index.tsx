@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@presentation/components/controls/button';
@@ -29,7 +29,8 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactElement {
   const { Pager } = usePlatformComponents();
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
-  const isLastPage = pageIndex === PAGES.length - 1;
+  const nextPage = PAGES[pageIndex + 1];
+  const isLastPage = nextPage === undefined;
 
   // Android's back button dismisses the tour as Skip does.
   useEffect(
@@ -39,6 +40,14 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactElement {
       }),
     [navigation, updateSettings],
   );
+
+  function showNextPage(): void {
+    if (isLastPage) return;
+    setPageIndex(pageIndex + 1);
+    // A screen reader's focus stays on the button, so it would not read the new page.
+    const { title, message } = texts.tour.pages[nextPage.subject];
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }
 
   function finishTour(): void {
     // The result is ignored: after a failed write, the tour only shows again at the next launch.
@@ -69,7 +78,7 @@ export function TourScreen({ navigation }: ScreenProps<'Tour'>): ReactElement {
         <PageIndicator pageIndex={pageIndex} pageCount={PAGES.length} />
         <Button
           label={isLastPage ? texts.common.done : texts.tour.next}
-          onPress={isLastPage ? finishTour : () => setPageIndex(pageIndex + 1)}
+          onPress={isLastPage ? finishTour : showNextPage}
         />
       </View>
     </View>

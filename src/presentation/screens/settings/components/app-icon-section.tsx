@@ -55,7 +55,11 @@ export function AppIconSection(): ReactElement {
               style={[styles.cell, { width: cellWidth }]}
             >
               <View style={[styles.ring, isSelected && styles.selectedRing]}>
-                <Image source={APP_ICON_PREVIEWS[iconId]} alt="" style={styles.image} />
+                <Image
+                  source={APP_ICON_PREVIEWS[iconId]}
+                  accessibilityLabel=""
+                  style={styles.image}
+                />
               </View>
               <Text
                 variant="overline"
@@ -77,7 +81,13 @@ export function AppIconSection(): ReactElement {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, padding: SPACING.sm },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    rowGap: SPACING.sm,
+    padding: SPACING.sm,
+  },
   cell: { alignItems: 'center', gap: 2 },
   ring: {
     width: '100%',

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -11,8 +12,6 @@ import { useColors } from '@presentation/theme/use-theme';
 import { SyncWarning } from './sync-warning';
 import { useSyncProblem, useSyncState } from '../hooks/use-sync-state';
 
-const MINUTE_MS = 60_000;
-
 const STATUS_ICONS = {
   failed: { icon: 'cloud-offline-outline', iconColor: 'primary' },
   waiting: { icon: 'cloud-outline', iconColor: 'primary' },
@@ -22,12 +21,12 @@ const STATUS_ICONS = {
 /** "2 minutes ago", or the date after a day; `null` before the first sync. */
 function useLastSyncText(): string | null {
   const lastSyncAt = useSettings((settings) => settings.lastSyncAt);
-  const now = useNow(MINUTE_MS);
+  const now = useNow(millisecondsInMinute);
   const { formatDate } = useFormatters();
   if (lastSyncAt === null) return null;
 
   const { justNow, minutesAgo, hoursAgo } = texts.sync.status;
-  const minuteCount = Math.floor((now.getTime() - Date.parse(lastSyncAt)) / MINUTE_MS);
+  const minuteCount = Math.floor((now.getTime() - Date.parse(lastSyncAt)) / millisecondsInMinute);
   if (minuteCount < 1) return justNow;
   if (minuteCount < 60) return minutesAgo(minuteCount);
   return minuteCount < 24 * 60 ? hoursAgo(Math.floor(minuteCount / 60)) : formatDate(lastSyncAt);

@@ -57,7 +57,7 @@ export function CardImage({ ref, content, photo, design }: CardImageProps): Reac
         )}
         {typeof photo.uri === 'string' && (
           <Image
-            alt=""
+            accessibilityLabel=""
             testID="card-photo"
             source={{ uri: photo.uri }}
             cachePolicy="memory"

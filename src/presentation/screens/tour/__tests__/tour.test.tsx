@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { launchApp, openTab, pressButton, renderApp } from '@test/render-app';
 
@@ -26,6 +26,15 @@ test('Next goes through cooks, grills, recipes and widgets', async () => {
   }
 
   expect(screen.getByLabelText('Page 4 of 4')).toBeOnTheScreen();
+});
+
+test('Next announces the new page to a screen reader', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderFreshInstall();
+
+  await pressButton('Next');
+
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Line up your grills/));
 });
 
 test('the tour does not return after Done', async () => {

@@ -17,7 +17,6 @@ export function PageIndicator({ pageIndex, pageCount }: PageIndicatorProps): Rea
       accessible
       role="img"
       aria-label={texts.tour.progress(pageIndex + 1, pageCount)}
-      aria-live="polite"
       style={styles.row}
     >
       {Array.from({ length: pageCount }, (_, index) => (
