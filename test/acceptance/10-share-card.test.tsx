@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCook, buildGrill, createTestId } from '../builders';
 import { chooseRadio, pressButton, renderApp } from '../render-app';
@@ -40,6 +40,18 @@ test('Feed offers a 1080×1350 PNG', async () => {
 
   const [{ uri }] = fileSharer.sharedFiles;
   expect(cardCapture.imageSizes.get(uri)).toEqual({ width: 1080, height: 1350 });
+});
+
+test('a cook that is deleted while its composer is open leaves nothing to share', async () => {
+  const id = createTestId();
+  const { linkSource } = await openComposer({ id });
+  await act(async () => linkSource.openUrl(`emberlog://cooks/${id}`));
+
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('heading', { name: 'Nothing to share' })).toBeOnTheScreen();
 });
 
 describe('the preview', () => {

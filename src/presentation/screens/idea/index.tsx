@@ -23,6 +23,8 @@ export function IdeaScreen({ route, navigation }: ScreenProps<'Idea'>): ReactEle
   const idea = findSeasonalIdea(route.params.ideaId);
   if (idea === undefined) return <NotFoundScreen {...ideaTexts.notFound} />;
 
+  // A no-break space keeps each temperature on one line with its unit.
+  const body = idea.body.replaceAll(' °', '\u00A0°');
   const planButton = {
     label: ideaTexts.plan,
     icon: 'calendar-outline',
@@ -44,7 +46,7 @@ export function IdeaScreen({ route, navigation }: ScreenProps<'Idea'>): ReactEle
       <Text role="heading" variant="title">
         {idea.title}
       </Text>
-      <Text selectable>{idea.body}</Text>
+      <Text selectable>{body}</Text>
       <SectionHeader title={ideaTexts.more(formatMonthName(now))} />
       <RowGroup>
         {listRelatedIdeas(idea, now.getMonth() + 1).map(({ id, title }) => (
