@@ -57,6 +57,7 @@ export const grills = {
     action: 'Delete grill',
     title: (name: string) => `Delete ${name}?`,
     message: "This can't be undone.",
+    reassignedMessage: "Its cooks have moved, so it's free to go. This can't be undone.",
     blockedTitle: "This grill can't be deleted yet",
     blockedMessage: (count: number) =>
       `Used by ${formatCount(count, 'cook')}; reassign or delete them first`,
@@ -68,6 +69,5 @@ export const grills = {
     message: (fromName: string, toName: string) =>
       `Every cook on ${fromName} will count for ${toName} instead. This can't be undone.`,
     confirm: 'Move cooks',
-    done: (count: number) => `Moved ${formatCount(count, 'cook')}`,
   },
 };

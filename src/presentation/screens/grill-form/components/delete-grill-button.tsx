@@ -29,7 +29,7 @@ export function DeleteGrillButton({ grill, onDeleted }: DeleteGrillButtonProps):
     if (usage !== undefined && !(await offerReassignment(usage.cookCount))) return;
     const isConfirmed = await confirmAction({
       title: deletion.title(grill.name),
-      message: deletion.message,
+      message: usage === undefined ? deletion.message : deletion.reassignedMessage,
       confirmLabel: texts.common.delete,
       isDestructive: true,
     });

@@ -12,7 +12,7 @@ import { texts } from '@presentation/i18n';
  */
 export function useReassignmentOffer(grill: Grill): (cookCount: number) => Promise<boolean> {
   const application = useApplication();
-  const { chooseOption, confirmAction, showMessage, showToast } = useOverlays();
+  const { chooseOption, confirmAction, showMessage } = useOverlays();
   const checkWrite = useWriteFeedback();
   const { deletion, reassignment } = texts.grills;
 
@@ -38,10 +38,6 @@ export function useReassignmentOffer(grill: Grill): (cookCount: number) => Promi
       message: reassignment.message(grill.name, targetGrill.name),
       confirmLabel: reassignment.confirm,
     });
-    if (!isConfirmed) return false;
-
-    const isStored = await checkWrite(reassignCooks(application, grill.id, targetGrill.id));
-    if (isStored) showToast({ message: reassignment.done(cookCount) });
-    return isStored;
+    return isConfirmed && checkWrite(reassignCooks(application, grill.id, targetGrill.id));
   };
 }

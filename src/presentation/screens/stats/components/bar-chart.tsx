@@ -43,7 +43,7 @@ export function BarChart({ title, rows, isStacked }: BarChartProps): ReactElemen
           <Column key={key} gap="sm">
             <Row>
               <Icon name={icon} size={18} color="primary" />
-              <Text variant="label" weight={600} numberOfLines={2} style={labelStyle}>
+              <Text variant="label" weight={600} style={labelStyle}>
                 {label}
               </Text>
               {!isStacked && <View style={styles.fill}>{bar}</View>}

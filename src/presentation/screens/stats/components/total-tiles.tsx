@@ -43,7 +43,11 @@ function Tile({ icon, label, value, isHighlighted = false }: TileProps): ReactEl
           {label}
         </Text>
       </Row>
-      <Text variant={hasLargeValue ? 'title' : 'figure'} color={isHighlighted ? 'onMedia' : 'text'}>
+      <Text
+        variant={hasLargeValue ? 'title' : 'cardTitle'}
+        weight={800}
+        color={isHighlighted ? 'onMedia' : 'text'}
+      >
         {value}
       </Text>
     </Card>
