@@ -45,6 +45,7 @@ const config: ExpoConfig = {
   plugins: [
     // The first plugin runs last, so it can remove what the others add.
     './plugins/with-minimal-permissions.ts',
+    './plugins/with-android-activity.ts',
     './plugins/with-app-icons.ts',
     './plugins/with-durable-storage.ts',
     './plugins/with-private-cloud.ts',
