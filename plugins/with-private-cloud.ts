@@ -69,6 +69,8 @@ const withICloudEntitlements: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (modConfig) => {
     const containerIds = [`iCloud.${modConfig.ios?.bundleIdentifier}`];
     Object.assign(modConfig.modResults, {
+      // An ad hoc export requires it. expo-document-picker drops it from `ios.entitlements`.
+      'com.apple.developer.icloud-container-environment': 'Production',
       'com.apple.developer.icloud-container-identifiers': containerIds,
       'com.apple.developer.icloud-services': ['CloudDocuments'],
       'com.apple.developer.ubiquity-container-identifiers': containerIds,

@@ -30,6 +30,12 @@ test.each([
   );
 });
 
+test('the entitlements name the iCloud environment that an ad hoc export requires', () => {
+  expect(projects.readText('ios/Emberlog/Emberlog.entitlements')).toMatch(
+    /icloud-container-environment<\/key>\s*<string>Production</,
+  );
+});
+
 test('the Android manifest enables backup with both rule files', async () => {
   const { manifest } = await readAndroidXml('AndroidManifest.xml');
 
