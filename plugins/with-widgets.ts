@@ -14,11 +14,12 @@ const RESOURCE_NAMES = ['Assets.xcassets', 'PrivacyInfo.xcprivacy'];
 /** 96 pixels, or 32 points. The Dynamic Island draws a larger image as a grey box. */
 const MARK_IMAGE_PATH = 'assets/icons/notification.png';
 
+const LAYOUT_DIRECTORY = './src/infrastructure/widgets/layouts';
+
 /**
- * Each `name` matches a `createWidget` call in `src/infrastructure/widgets/layouts`.
- * `initialLayout` is unset because it fails the Xcode build ("__d is not defined") while the
- * lockfile gives `metro` and `@expo/metro` separate copies of `metro-config`.
- * A widget is therefore blank until the app's first launch.
+ * Each `name` matches the `createWidget` call in its `initialLayout`, which the extension draws
+ * before the app's first launch. Building those layouts requires `metro` and `@expo/metro` to share
+ * one copy of `metro-config`, so package.json pins that package to the version of `metro`.
  */
 const WIDGETS: PluginOptions['widgets'] = [
   {
@@ -26,6 +27,7 @@ const WIDGETS: PluginOptions['widgets'] = [
     displayName: 'Now cooking',
     description: 'The timer and temperatures of your cook, or the next one planned.',
     ios: {
+      initialLayout: `${LAYOUT_DIRECTORY}/now-cooking-widget.tsx`,
       supportedFamilies: ['systemSmall', 'systemMedium'],
     },
   },
@@ -34,6 +36,7 @@ const WIDGETS: PluginOptions['widgets'] = [
     displayName: 'Now cooking',
     description: 'Keep an eye on your cook without unlocking.',
     ios: {
+      initialLayout: `${LAYOUT_DIRECTORY}/lock-screen-widget.tsx`,
       supportedFamilies: ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'],
     },
   },
@@ -42,6 +45,7 @@ const WIDGETS: PluginOptions['widgets'] = [
     displayName: 'Grill stats',
     description: 'Your cooks and time on the grill this month.',
     ios: {
+      initialLayout: `${LAYOUT_DIRECTORY}/grill-stats-widget.tsx`,
       supportedFamilies: ['systemSmall', 'systemMedium'],
     },
   },

@@ -84,12 +84,13 @@ test.each(['Assets.xcassets', 'PrivacyInfo.xcprivacy'])('the extension bundles %
   expect(existsSync(projects.getPath(`${TARGET_DIRECTORY}/${fileName}`))).toBe(true);
 });
 
-test("the Xcode build phase's layout registry script succeeds", () => {
+test("the Xcode build phase's script embeds a layout for each widget", () => {
   const scriptPath = require.resolve('expo-widgets/scripts/build-layout-registry.mjs');
 
   execFileSync(process.execPath, [scriptPath, projects.getPath('.'), 'ios', 'registry.json']);
 
-  expect(JSON.parse(projects.readText('registry.json'))).toHaveProperty('widgets');
+  const { widgets } = JSON.parse(projects.readText('registry.json'));
+  expect(Object.keys(widgets)).toEqual(['NowCooking', 'LockScreenCooking', 'GrillStats']);
 });
 
 test('the mark fits the 36 points of the minimal Dynamic Island at scale 3', async () => {
