@@ -1,4 +1,5 @@
 import { captureStates } from './capture';
+import { editShards } from './stored-data';
 import { getButton, getCenter, getField, getVisibleText } from '../e2e/preview';
 
 const LIVE_QUERY = 'dataset=sample&link=emberlog://cooks/current';
@@ -80,14 +81,9 @@ captureStates('missing cook', 'dataset=sample&link=emberlog://cooks/0', async (p
   await capture('cook-not-found');
 });
 
-/** Runs in the page. Extends the brisket's stored timeline to 2,000 readings over 26 hours. */
-async function storeLongTimeline() {
-  const awaitRequest = (request) =>
-    new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
-  const database = await awaitRequest(indexedDB.open('emberlog-records'));
-  const store = database.transaction('items', 'readwrite').objectStore('items');
-  const values = await awaitRequest(store.getAll());
-  const entries = JSON.parse(values.find((value) => value.includes('Butcher paper with tallow')));
+/** Extends the brisket's timeline to 2,000 readings over 26 hours. */
+function extendTimeline(entries) {
+  if (!entries.some(({ text }) => text?.includes('Butcher paper with tallow'))) return entries;
   const firstReading = entries.find(({ kind }) => kind === 'reading');
   const readings = Array.from({ length: 2000 }, (_, index) => ({
     ...firstReading,
@@ -97,12 +93,11 @@ async function storeLongTimeline() {
     pitTempC: index === 1500 ? 165 : Math.round(120 + 6 * Math.sin(index / 25)),
   }));
   const events = entries.filter(({ kind }) => kind !== 'reading');
-  const key = `logbook/entries/${firstReading.cookId}`;
-  await awaitRequest(store.put(JSON.stringify([...events, ...readings]), key));
+  return [...events, ...readings];
 }
 
 captureStates('long timeline', 'dataset=sample', async (page, capture) => {
-  await page.evaluate(storeLongTimeline);
+  await editShards(page, 'entries', extendTimeline);
   await openCook(page, 'Texas brisket');
   await scrollToCenter(page.getByRole('img', { name: /^Temperature chart/ }));
   await capture('cook-long-chart');

@@ -16,8 +16,8 @@ import { formatTimer } from '@presentation/i18n/format-duration';
 import { CONTROL_SIZES, RADII, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
 
+import { NotificationWarning } from './notification-warning';
 import { TimerPresets } from './timer-presets';
-import { TimerWarning } from './timer-warning';
 
 /** Counts down to `timer.fireAt`, then stays as "Time to check" until dismissed or replaced. */
 export function TimerCountdown({ timer }: { timer: CookTimer }): ReactElement {
@@ -56,7 +56,7 @@ export function TimerCountdown({ timer }: { timer: CookTimer }): ReactElement {
           onPress={() => checkWrite(reminders.getState().cancelTimer(timer.cookId))}
         />
       </Card>
-      {isDue ? <TimerPresets cookId={timer.cookId} /> : <TimerWarning />}
+      {isDue ? <TimerPresets cookId={timer.cookId} /> : <NotificationWarning />}
     </>
   );
 }

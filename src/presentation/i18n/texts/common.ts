@@ -45,7 +45,7 @@ export const common = {
   draftRestored: 'Picked up where you left off',
   crash: {
     title: 'Something went wrong',
-    message: 'Your logbook is safe. Head back and carry on.',
+    message: 'Your logbook is safe. Head back to your cooks and carry on.',
     action: 'Back to Cooks',
   },
   loadErrors: {

@@ -8,7 +8,7 @@ import { texts } from '@presentation/i18n';
 import { useReminders } from './use-reminders';
 
 /** Explains why a running timer may not ring, or not on time. */
-export function TimerWarning(): ReactElement | null {
+export function NotificationWarning(): ReactElement | null {
   const application = useApplication();
   const isBlocked = useReminders((state) => state.isBlocked);
   const hasSchedulingFailed = useReminders((state) => state.hasSchedulingFailed);
