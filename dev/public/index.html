@@ -38,6 +38,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* The same query is in fakes/safe-area-provider.tsx. */
       @media (min-width: 600px) and (pointer: fine) {
         html {

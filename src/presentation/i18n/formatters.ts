@@ -39,8 +39,8 @@ export interface Formatters {
   formatMonth: FormatDate;
   /** "July" */
   formatMonthName: FormatDate;
-  /** "J" */
-  formatMonthInitial: FormatDate;
+  /** "Jul" */
+  formatShortMonthName: FormatDate;
 }
 
 /** Creates the Intl formatter once, on first use: creating one is slow on Hermes. */
@@ -89,6 +89,6 @@ export function createFormatters(locale: Locale, temperatureUnit: TemperatureUni
     formatFullDateTime: createDateFormatter(locale, { ...day, ...time, year: 'numeric' }),
     formatMonth: createDateFormatter(locale, { year: 'numeric', month: 'long' }),
     formatMonthName: createDateFormatter(locale, { month: 'long' }),
-    formatMonthInitial: createDateFormatter(locale, { month: 'narrow' }),
+    formatShortMonthName: createDateFormatter(locale, { month: 'short' }),
   };
 }

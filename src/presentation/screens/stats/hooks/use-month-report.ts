@@ -29,7 +29,7 @@ function createLabeledReport(
       return {
         ...monthCount,
         name: formatters.formatMonthName(monthStart),
-        shortName: formatters.formatMonthInitial(monthStart),
+        shortName: formatters.formatShortMonthName(monthStart),
       };
     }),
   };
