@@ -88,7 +88,7 @@ test('a recipe is planned, cooked, rated and cooked again', async ({ page }) => 
     await getButton(page, 'Save').tap();
     await expect(getVisibleText(page, 'No temps yet')).toBeVisible();
     await expect(getVisibleText(page, 'Wrap an hour later')).toBeVisible();
-    await expect(getVisibleText(page, /^Your similar cook took 12 h/)).toBeVisible();
+    await expect(getVisibleText(page, /^Your similar cook took 12\sh/)).toBeVisible();
   });
 });
 

@@ -35,7 +35,7 @@ export function getInputBoxStyle(colors: Colors, hasError: boolean): ViewStyle {
   };
 }
 
-export function FieldError({ error }: { error: string }): ReactElement {
+function FieldError({ error }: { error: string }): ReactElement {
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={17} color="danger" />
