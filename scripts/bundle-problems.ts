@@ -12,7 +12,7 @@ const SAMPLE_TEXTS = [
   ...RECIPE_TEMPLATES.flatMap((recipe) => recipe.steps),
 ];
 
-/** These are imported for their side effects, which tree shaking must keep. */
+/** These run for their side effects, so a bundler optimization could drop them without an error. */
 const STARTUP_MODULE_PATTERNS = [
   /^\/index\.ts$/,
   /\/expo\/(src|build)\/Expo\.fx\./,
