@@ -18,5 +18,10 @@ export const launcher = {
     italy: 'Italy',
     usa: 'USA',
   },
+  iconRestart: {
+    title: 'Change the icon?',
+    message: 'Android may close Emberlog to swap it. Your cooks and timers carry on.',
+    confirmLabel: 'Change icon',
+  },
   iconChangeFailed: "Couldn't change the icon. Try again.",
 };

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildCook, buildGrill } from '@test/builders';
 import { chooseRadio, launchApp, openTab, pressButton, user } from '@test/render-app';
@@ -90,10 +91,23 @@ describe('notifications', () => {
 describe('app icon', () => {
   const getRadio = (name) => screen.getByRole('radio', { name });
 
-  test('choosing an icon changes the home screen and the selection', async () => {
+  async function chooseIcon(name) {
+    await chooseRadio(name);
+    if (Platform.OS === 'android') await pressButton('Change icon');
+  }
+
+  test('only Android, which closes the app, asks before the change', async () => {
     const { appIconSwitcher } = await openSettings();
 
     await chooseRadio('Pride');
+
+    expect(appIconSwitcher.iconId).toBe(Platform.OS === 'android' ? 'ember' : 'pride');
+  });
+
+  test('choosing an icon changes the home screen and the selection', async () => {
+    const { appIconSwitcher } = await openSettings();
+
+    await chooseIcon('Pride');
 
     expect(appIconSwitcher.iconId).toBe('pride');
     expect(getRadio('Pride')).toBeChecked();
@@ -103,7 +117,7 @@ describe('app icon', () => {
     const { quickActions } = await openSettings();
     quickActions.actions = [];
 
-    await chooseRadio('Italy');
+    await chooseIcon('Italy');
 
     expect(quickActions.actions).toHaveLength(4);
   });
@@ -112,7 +126,7 @@ describe('app icon', () => {
     const { appIconSwitcher } = await openSettings();
     appIconSwitcher.isFailing = true;
 
-    await chooseRadio('USA');
+    await chooseIcon('USA');
 
     expect(screen.getByText("Couldn't change the icon. Try again.")).toBeOnTheScreen();
     expect(getRadio('Ember')).toBeChecked();

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { changeAppIcon, refreshAppIconSetting } from '@application/icons/app-icon-operations';
 import { APP_ICON_IDS, type AppIconId } from '@domain/icons/app-icon';
@@ -25,7 +25,7 @@ const ERROR_MESSAGES = {
 export function AppIconSection(): ReactElement {
   const styles = useStyles();
   const application = useApplication();
-  const { showToast } = useOverlays();
+  const { confirmAction, showToast } = useOverlays();
   const selectedIconId = useSettings((settings) => settings.iconId);
   const cellWidth = useIsLargeText() ? '33.3%' : '20%';
 
@@ -33,6 +33,8 @@ export function AppIconSection(): ReactElement {
 
   async function chooseIcon(iconId: AppIconId): Promise<void> {
     if (iconId === selectedIconId) return;
+    // Android 10 and later close an app when the launcher alias that started it is disabled.
+    if (Platform.OS === 'android' && !(await confirmAction(texts.launcher.iconRestart))) return;
     application.services.haptics.playSelection();
     const result = await changeAppIcon(application, iconId, texts.launcher.quickActions);
     if (!result.ok) showToast({ message: ERROR_MESSAGES[result.error], tone: 'error' });
