@@ -94,6 +94,8 @@ const useStyles = createStylesHook((colors) => ({
   ring: {
     width: '100%',
     maxWidth: 64,
+    // Yoga derives the height from the width before it applies maxWidth.
+    maxHeight: 64,
     aspectRatio: 1,
     padding: 2,
     borderRadius: 18,
