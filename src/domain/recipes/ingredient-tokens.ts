@@ -45,6 +45,9 @@ const ADDITIONAL_UNITS = {
   tbsp: { short: 'tbs', plural: 'tablespoonfuls', alternates: ['tbsps', 'tbl', 'tblsp'] },
 };
 
+/** In "c. à soupe", "c.s." and "c. de sopa", the c is a spoon and not a cup. */
+const SPOON_PATTERN = /^1 c(?:\.? ?à|[./](?:a\.)?[sc]\b|\.? (?:a |de )?(?:soupe|sopa|chá))/i;
+
 function readNumberWord(text: string): Token<number> | null {
   const [halfText] =
     /^(?:half(?: of)? an?|(?:a |one[ -])?half)(?= )(?! (?:and|&) half)/i.exec(text) ?? [];
@@ -78,6 +81,7 @@ export function readUnit(text: string): Token<IngredientUnit> | null {
   const measuredText = `1 ${text.replace(/^[ -]/, '')}`;
   const [measurement] = extractMeasurements(measuredText, { additionalUOMs: ADDITIONAL_UNITS });
   if (measurement?.startIndex !== 0 || !/^1 [a-z]+\.?$/i.test(measurement.text)) return null;
+  if (SPOON_PATTERN.test(measuredText)) return null;
 
   const libraryId = measurement.unitOfMeasureID;
   const unit = UNITS_BY_LIBRARY_ID[libraryId] ?? INGREDIENT_UNITS.find((id) => id === libraryId);
