@@ -12,9 +12,22 @@ const TO_TASTE_PATTERN = /^(.+?)[ ,:–—-]+(?:to taste|\(to taste\))\.?$/i;
 const TRAILING_AMOUNT_PATTERN =
   /^([^\d¼-¾⅐-⅞]+?)(: ?|, | [-–—=] | [x×] ?| )((?:about |approx\.? )?[\d¼-¾⅐-⅞].*)$/i;
 
+/** Rewrites numbers that a web page or a copy from it has formatted. */
+function normalizeNumbers(text: string): string {
+  return (
+    text
+      .replace(/[\u2010\u2011]/g, '-')
+      // French groups digits with a narrow no-break space.
+      .replace(/(\d)\u202f(?=\d{3})/g, '$1')
+      // "1½" becomes "11/2" when a copy drops its formatting.
+      .replace(/\b([1-9])(1\/[234]|2\/3|3\/4)(?![\d/])/g, '$1 $2')
+      .replace(/(\d\/\d)(?:rd|th)\b/g, '$1')
+  );
+}
+
 function normalizeLine(text: string): string {
-  return text
-    .replace(/[\u200b\ufe0f]/g, '')
+  return normalizeNumbers(text)
+    .replace(/[\u200b\ufe0f]|\*\*/g, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(LIST_MARKER_PATTERN, '');

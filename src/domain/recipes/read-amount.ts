@@ -22,6 +22,16 @@ const UNIT_MODIFIER_PATTERN =
 /** What follows a number that belongs to a name: "2% milk", "2-inch piece", "five spice". */
 const NAME_REMAINDER_PATTERN = /^(?!(?:[x×]|[cd]l|mg|fl ?oz|[pq]t) |,)\S|^ (?:spice|up)\b/i;
 
+/** No recipe takes a thousand of these, whatever the separators of the site that it came from. */
+const UNGROUPED_UNITS: readonly IngredientUnit[] = ['kg', 'l', 'lb', 'cup', 'tbsp', 'tsp'];
+
+/** Reads the "1.333" of "1.333 cups" and the "1,250" of "1,250 kg" as decimals. */
+function readUngroupedQuantity(text: string, unit: IngredientUnit): number | null {
+  const [numberText] = /^\d[.,]\d{3}(?![\d.,])/.exec(text) ?? [];
+  if (numberText === undefined || !UNGROUPED_UNITS.includes(unit)) return null;
+  return Number(numberText.replace(',', '.'));
+}
+
 /** Reads "2", "200g", "3-pound" or "2 heaped tbsp". */
 function readPlainAmount(text: string, decimalSeparator: DecimalSeparator): Amount | null {
   const number = readNumber(text, decimalSeparator);
@@ -31,7 +41,7 @@ function readPlainAmount(text: string, decimalSeparator: DecimalSeparator): Amou
   return unit === null
     ? { qty: number.value, unit: null, rest: number.rest, isSimplified: false }
     : {
-        qty: number.value,
+        qty: readUngroupedQuantity(text, unit.value) ?? number.value,
         unit: unit.value,
         rest: unit.rest,
         isSimplified: unitText !== number.rest,
