@@ -85,13 +85,18 @@ function readSum(first: Amount, decimalSeparator: DecimalSeparator): Amount | nu
   return qty > 0 ? { ...second, qty: roundToDecimals(qty, 3), isSimplified: true } : null;
 }
 
-/** Reads "200 g / 7 oz" as its first amount. */
+/** Reads "200 g / 7 oz", "1kg/2lb 4oz" or "100ml/3½fl oz" as its first amount. */
 function readAlternative(first: Amount, decimalSeparator: DecimalSeparator): Amount | null {
   const [separator] = /^ ?[/|] ?/.exec(first.rest) ?? [];
   if (separator === undefined || first.unit === null) return null;
   const second = readPlainAmount(first.rest.slice(separator.length), decimalSeparator);
-  if (second === null || second.unit === null) return null;
-  return { ...first, rest: second.rest, isSimplified: true };
+  if (second === null) return null;
+  const rest = (readSum(second, decimalSeparator) ?? second).rest.replace(
+    /^ ?(?:fl\.? ?oz\.?|(?:pint|quart)s?\b)/i,
+    '',
+  );
+  const hasUnit = second.unit !== null || rest !== second.rest;
+  return hasUnit ? { ...first, rest, isSimplified: true } : null;
 }
 
 /** Reads a single item of a given size, "1 (14 oz) can" or "1 3-pound chicken", as that size. */
