@@ -66,7 +66,7 @@ export function buildEntry(fields) {
   });
 }
 
-export function buildPhoto(fields) {
+function buildPhoto(fields) {
   const size = { width: 2048, height: 1536 };
   return photoSchema.parse({
     ...buildMetadata(),

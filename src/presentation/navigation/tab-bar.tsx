@@ -22,6 +22,9 @@ const TABS: { name: keyof TabParams; icon: IconName; selectedIcon: IconName }[] 
 /** iOS's inset has room above the home indicator. Android's three buttons fill theirs. */
 const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
 
+// VoiceOver announces tabs only inside a "tabbar", a role that crashes Android.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
 
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={TAB_LIST_ROLE} style={styles.tabs}>
         {TABS.map(({ name, icon, selectedIcon }) => {
           const isSelected = state.routes[state.index]?.name === name;
           const color = isSelected ? 'primary' : 'textMuted';

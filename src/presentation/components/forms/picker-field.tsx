@@ -8,6 +8,7 @@ import type { Option } from '@presentation/components/controls/option';
 import { OptionRow } from '@presentation/components/controls/option-row';
 import { SearchField } from '@presentation/components/controls/search-field';
 import { getSheetSurfaceStyle, SheetHeader } from '@presentation/components/overlays/sheet-header';
+import { useOverlays } from '@presentation/components/overlays/use-overlays';
 import { Text } from '@presentation/components/text/text';
 import { texts } from '@presentation/i18n';
 import { GUTTER, SPACING } from '@presentation/theme/metrics';
@@ -32,12 +33,6 @@ interface PickerFieldProps<Value extends string> extends FieldProps {
 
 const MAX_HEIGHT_RATIO = 0.88;
 
-// VoiceOver reads the library's list as one element, so the field also steps through its options.
-const STEP_ACTIONS = [
-  { name: 'next', label: texts.common.fields.nextOption },
-  { name: 'previous', label: texts.common.fields.previousOption },
-];
-
 /** A dropdown whose list opens at the bottom of the screen, within reach of the thumb. */
 export function PickerField<Value extends string>({
   placeholder,
@@ -55,15 +50,14 @@ export function PickerField<Value extends string>({
   const insets = useSafeAreaInsets();
   // In points: Yoga resolves a percentage against the space below the field, not the screen.
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
+  const { chooseOption } = useOverlays();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [query, setQuery] = useState('');
 
-  const selectedIndex = options.findIndex((option) => option.value === value);
   // Dropdown writes an index into each item, so it receives copies.
   const visibleOptions = options
     .filter((option) => option.value === fallbackValue || matchesQuery(option.label, query))
     .map((option) => ({ ...option }));
-  const addActions = addAction === undefined ? [] : [{ name: 'add', label: addAction.label }];
 
   function openList(): void {
     Keyboard.dismiss();
@@ -75,9 +69,9 @@ export function PickerField<Value extends string>({
     dropdownRef.current?.close();
   }
 
-  function selectOption(option: Option<Value> | undefined): void {
+  function selectOption(option: Option<Value>): void {
     closeList();
-    if (option !== undefined) onChange(option.value);
+    onChange(option.value);
   }
 
   function addOption(): void {
@@ -85,9 +79,15 @@ export function PickerField<Value extends string>({
     addAction?.onPress();
   }
 
-  function runAction(actionName: string): void {
-    if (actionName === 'add') addOption();
-    else selectOption(options[selectedIndex + (actionName === 'next' ? 1 : -1)]);
+  // VoiceOver reads the library's list as one element, so its double tap opens a plain menu.
+  async function chooseFromMenu(): Promise<void> {
+    const addOptions = addAction === undefined ? [] : [{ value: null, label: addAction.label }];
+    const choice = await chooseOption<Value | null>({
+      title: fieldProps.label,
+      options: [...options, ...addOptions],
+    });
+    if (choice === null) addOption();
+    else if (choice !== undefined) onChange(choice);
   }
 
   const listHeader = (
@@ -95,7 +95,12 @@ export function PickerField<Value extends string>({
       <SheetHeader title={fieldProps.label} onClose={closeList} />
       {isSearchable && (
         <View style={styles.search}>
-          <SearchField label={texts.common.fields.search} value={query} onChange={setQuery} />
+          <SearchField
+            autoFocus
+            label={texts.common.fields.search}
+            value={query}
+            onChange={setQuery}
+          />
         </View>
       )}
     </View>
@@ -125,14 +130,13 @@ export function PickerField<Value extends string>({
         renderLeftIcon={() => (
           <SelectBox
             label={fieldProps.label}
-            valueText={options[selectedIndex]?.label}
+            valueText={options.find((option) => option.value === value)?.label}
             placeholder={placeholder}
             icon="chevron-down"
             hasError={fieldProps.error !== undefined}
             onPress={openList}
             onClear={isRequired ? undefined : () => onChange(null)}
-            accessibilityActions={[...STEP_ACTIONS, ...addActions]}
-            onAction={runAction}
+            onAccessibilityTap={() => void chooseFromMenu()}
           />
         )}
         selectedTextProps={{ style: styles.hidden }}

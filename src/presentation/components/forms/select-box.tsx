@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@presentation/components/art/icon';
 import { IconButton } from '@presentation/components/controls/icon-button';
@@ -11,7 +11,7 @@ import { useColors } from '@presentation/theme/use-theme';
 
 import { getInputBoxStyle } from './field-frame';
 
-interface SelectBoxProps extends Pick<AccessibilityProps, 'accessibilityActions'> {
+interface SelectBoxProps {
   label: string;
   valueText: string | undefined;
   placeholder: string;
@@ -20,7 +20,8 @@ interface SelectBoxProps extends Pick<AccessibilityProps, 'accessibilityActions'
   onPress: () => void;
   /** Shows a clear button in place of `icon` while there is a value. */
   onClear?: (() => void) | undefined;
-  onAction?: (actionName: string) => void;
+  /** Replaces `onPress` for VoiceOver. */
+  onAccessibilityTap?: () => void;
 }
 
 /** The box of a field whose value is chosen and not typed. */
@@ -32,8 +33,7 @@ export function SelectBox({
   hasError,
   onPress,
   onClear,
-  accessibilityActions,
-  onAction,
+  onAccessibilityTap,
 }: SelectBoxProps): ReactElement {
   const colors = useColors();
   const canClear = onClear !== undefined && valueText !== undefined;
@@ -44,8 +44,7 @@ export function SelectBox({
         role="button"
         label={label}
         accessibilityValue={{ text: valueText ?? placeholder }}
-        accessibilityActions={accessibilityActions}
-        onAccessibilityAction={({ nativeEvent }) => onAction?.(nativeEvent.actionName)}
+        onAccessibilityTap={onAccessibilityTap}
         onPress={onPress}
         style={[styles.button, !canClear && styles.withIcon]}
       >

@@ -23,8 +23,6 @@ export const common = {
   units: { hours: 'h', minutes: 'min' },
   fields: {
     clear: (label: string) => `Clear ${label.toLowerCase()}`,
-    nextOption: 'Next option',
-    previousOption: 'Previous option',
     noMatches: 'Nothing matches. Try fewer letters.',
     search: 'Search',
     chooseDate: 'Choose a date',

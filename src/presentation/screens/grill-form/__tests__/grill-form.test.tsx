@@ -112,13 +112,13 @@ test('the brand search ignores case and accents, and keeps "Other"', async () =>
   expect(brandOptions.map((option) => option.props.accessibilityLabel)).toEqual(['Morsø', 'Other']);
 });
 
-test('a screen reader steps through the options of a picker', async () => {
+test("VoiceOver's double tap chooses a picker's option from a menu", async () => {
   await openGrill({ fuel: 'gas' });
-  const picker = screen.getByRole('button', { name: 'Fuel' });
 
-  await fireEvent(picker, 'accessibilityAction', { nativeEvent: { actionName: 'next' } });
+  await fireEvent(screen.getByRole('button', { name: 'Fuel' }), 'accessibilityTap');
+  await pressButton('Wood');
 
-  expect(picker).toHaveAccessibilityValue({ text: 'Wood' });
+  expect(screen.getByRole('button', { name: 'Fuel' })).toHaveAccessibilityValue({ text: 'Wood' });
 });
 
 test('an unused grill is deleted after confirmation', async () => {
