@@ -3,10 +3,10 @@ import { DATA_FILE_NAME } from '@domain/backup/archive-layout';
 import type { ArchiveWriter } from '@domain/backup/backup-archive';
 import { encodeBackupData } from '@domain/backup/backup-data';
 import { assertWithinLimit, BACKUP_LIMITS } from '@domain/backup/backup-limits';
+import { getListedPhotos } from '@domain/backup/listed-photos';
 import { parseRecordLists } from '@domain/backup/parse-record-lists';
 import { getPhotoPath, type Photo } from '@domain/photos/photo';
 import type { PhotoStore } from '@domain/photos/photo-store';
-import { getListedPhotoIds, indexById } from '@domain/sync/merge-records';
 import type { SharedFile } from '@domain/system/system-ports';
 
 import {
@@ -61,10 +61,7 @@ async function writeBackup(
     .getState()
     .readAllRecords()
     .catch(rethrowAs({ code: 'read_failed' }));
-  const listedPhotoIds = getListedPhotoIds(storedRecords);
-  const photos = [...indexById(storedRecords.photos).values()].filter(({ id }) =>
-    listedPhotoIds.has(id),
-  );
+  const photos = getListedPhotos(storedRecords);
   // Import's own checks, so that no export is written that import would refuse.
   const records = await parseRecordLists(
     { ...storedRecords, photos },
@@ -94,7 +91,7 @@ async function writeBackup(
     assertNotCancelled(task);
     return {
       file: { uri, fileName, mimeType: 'application/zip' },
-      missingPhotoCount: listedPhotoIds.size - addedPhotos.length,
+      missingPhotoCount: photos.length - addedPhotos.length,
     };
   } finally {
     writer.close();
