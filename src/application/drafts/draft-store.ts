@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
 import { deleteUnlistedPhotoFiles } from '@application/photos/photo-files';
-import { createStoredValue } from '@application/storage/stored-value';
+import { createStoredValue, type StoredValue } from '@application/storage/stored-value';
 import type { NewPhoto } from '@domain/photos/photo';
 
 import { createPhotoRecovery, type PhotoRecovery } from './photo-recovery';
@@ -42,9 +42,18 @@ function listNewPhotoIds({ changedValues }: Draft): string[] {
   return newPhotos.map(({ id }) => id);
 }
 
+function createStoredDrafts({ services }: ApplicationCore): StoredValue<Draft[]> {
+  return createStoredValue<Draft[]>(services.keyValueStore, 'drafts', z.array(draftSchema));
+}
+
+/** Resolves to the ids of the photos that open forms have added and not saved yet. */
+export async function readDraftPhotoIds(core: ApplicationCore): Promise<string[]> {
+  const drafts = await createStoredDrafts(core).readValue();
+  return drafts?.flatMap(listNewPhotoIds) ?? [];
+}
+
 export function createDraftStore(core: ApplicationCore): DraftStore {
-  const { keyValueStore } = core.services;
-  const storedDrafts = createStoredValue<Draft[]>(keyValueStore, 'drafts', z.array(draftSchema));
+  const storedDrafts = createStoredDrafts(core);
   const { savePhotoRequest, recoverPhotos } = createPhotoRecovery(core);
   const draftsByKey = new Map<string, Draft>();
   let recoveredPhotosByKey = new Map<string, NewPhoto[]>();

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
+import { readDraftPhotoIds } from '@application/drafts/draft-store';
 import { deletePhotoFiles } from '@application/photos/photo-files';
 import type { RecordSet } from '@domain/records/record-set';
 import { createDeviceValue } from '@domain/sync/device-value';
 import { getListedPhotoIds, mergeRecords } from '@domain/sync/merge-records';
 import { createEmptyRecordSet } from '@domain/sync/record-sets';
-import { planPurge } from '@domain/sync/retention';
+import { listOwnerlessPhotoIds, planPurge } from '@domain/sync/retention';
 
 import { trackUnlistedPhotos } from './unlisted-photos';
 
@@ -17,6 +18,7 @@ const PURGE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 async function purgeRecordsAndPhotos(core: ApplicationCore, now: Date): Promise<boolean> {
   const { logbook, services } = core;
   const fileIds = await services.photoStore.listPhotoIds();
+  const draftPhotoIds = await readDraftPhotoIds(core);
   let expiredPhotoIds: string[] = [];
   let retainedTombstones: RecordSet['entries'] = [];
 
@@ -26,6 +28,7 @@ async function purgeRecordsAndPhotos(core: ApplicationCore, now: Date): Promise<
     const expiredIds = trackUnlistedPhotos(core, 'local', storedIds);
     // After a write that failed part-way, storage can list a photo that the state does not.
     for (const id of getListedPhotoIds(records)) expiredIds.delete(id);
+    for (const id of [...draftPhotoIds, ...listOwnerlessPhotoIds(records)]) expiredIds.delete(id);
     const plan = planPurge(records, now);
     expiredPhotoIds = [...expiredIds];
     retainedTombstones = plan.retainedTombstones;

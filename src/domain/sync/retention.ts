@@ -31,6 +31,12 @@ function createEntryTombstone(entry: EntryVersion): EntryVersion {
   return { ...createTombstone(entry), cookId: entry.cookId };
 }
 
+/** A deleted owner leaves a tombstone, so an owner without any version is in a quarantined shard. */
+export function listOwnerlessPhotoIds({ cooks, recipes, photos }: RecordSet): string[] {
+  const ownerIds = new Set([...cooks, ...recipes].map(({ id }) => id));
+  return photos.filter(({ ownerId }) => !ownerIds.has(ownerId)).map(({ id }) => id);
+}
+
 export interface PurgePlan {
   changes: RecordChanges;
   /**
