@@ -2,8 +2,11 @@ import * as z from 'zod';
 
 export const MAX_NOTES_LENGTH = 10_000;
 
-/** Photo ids become file names, so an id holds hexadecimal digits and hyphens only. */
-export const idSchema = z.guid();
+/**
+ * Photo ids become file names, so an id holds hexadecimal digits and hyphens only. Other tools
+ * write the same UUID in upper case.
+ */
+export const idSchema = z.guid().toLowerCase();
 
 /** Normalizes to `Date.toISOString()` form, so that instants compare correctly as strings. */
 export const instantSchema = z.iso
