@@ -48,7 +48,13 @@ export function createChunkedKeyValueStore(
       chunk,
     ]);
     const chunkKeys = chunkItems.map(([chunkKey]) => chunkKey);
-    await store.setItems(chunkItems);
+    try {
+      await store.setItems(chunkItems);
+    } catch (error) {
+      // No list names the stored chunks, so nothing else would remove them.
+      await store.removeItems(chunkKeys);
+      throw error;
+    }
     await store.setItems([[key, CHUNK_LIST_PREFIX + chunkKeys.join(',')]]);
     await removeChunks([key]);
     chunkKeysByKey.set(key, chunkKeys);
