@@ -11,7 +11,10 @@ Promise.withResolvers ??= () => {
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { transformer } = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = transformer.getTransformOptions;
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

@@ -39,14 +39,15 @@ const VIEWER_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+// With inline requires, getComponent leaves a screen's modules unevaluated until it opens.
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Cooks" component={CooksScreen} />
-      <Tab.Screen name="Grills" component={GrillsScreen} />
-      <Tab.Screen name="Recipes" component={RecipesScreen} />
-      <Tab.Screen name="Stats" component={StatsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Grills" getComponent={() => GrillsScreen} />
+      <Tab.Screen name="Recipes" getComponent={() => RecipesScreen} />
+      <Tab.Screen name="Stats" getComponent={() => StatsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
@@ -55,16 +56,20 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="CookDetail" component={CookDetailScreen} />
-      <Stack.Screen name="RecipeDetail" component={RecipeDetailScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={VIEWER_OPTIONS} />
+      <Stack.Screen name="CookDetail" getComponent={() => CookDetailScreen} />
+      <Stack.Screen name="RecipeDetail" getComponent={() => RecipeDetailScreen} />
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => PhotoViewerScreen}
+        options={VIEWER_OPTIONS}
+      />
       <Stack.Group screenOptions={TASK_OPTIONS}>
-        <Stack.Screen name="Tour" component={TourScreen} />
-        <Stack.Screen name="CookForm" component={CookFormScreen} />
-        <Stack.Screen name="GrillForm" component={GrillFormScreen} />
-        <Stack.Screen name="RecipeForm" component={RecipeFormScreen} />
-        <Stack.Screen name="ShareCard" component={ShareCardScreen} />
-        <Stack.Screen name="Idea" component={IdeaScreen} />
+        <Stack.Screen name="Tour" getComponent={() => TourScreen} />
+        <Stack.Screen name="CookForm" getComponent={() => CookFormScreen} />
+        <Stack.Screen name="GrillForm" getComponent={() => GrillFormScreen} />
+        <Stack.Screen name="RecipeForm" getComponent={() => RecipeFormScreen} />
+        <Stack.Screen name="ShareCard" getComponent={() => ShareCardScreen} />
+        <Stack.Screen name="Idea" getComponent={() => IdeaScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );
