@@ -39,7 +39,6 @@ export type BackupProblem =
   | ({ code: 'invalid_record' } & InvalidRecord)
   | { code: 'photo_missing'; ownerName: string | null; path: string }
   | { code: 'limit_exceeded'; limitName: LimitName }
-  | { code: 'timeline_too_long'; cookTitle: string }
   | { code: 'no_space'; missingByteCount: number };
 
 export class BackupError extends Error {

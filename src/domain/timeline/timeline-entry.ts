@@ -13,7 +13,7 @@ export const ENTRY_KINDS = ['reading', 'spritz', 'wrap', 'fuel', 'flip', 'rest',
 
 export const MAX_ENTRY_TEXT_LENGTH = 500;
 
-/** A cook's entries share one stored value, and Android cannot read a value over 2 MB. */
+/** A cook's entries share one stored value, which each new entry rewrites. */
 export const MAX_ENTRIES_PER_COOK = 2500;
 
 export const timelineEntrySchema = z.object({

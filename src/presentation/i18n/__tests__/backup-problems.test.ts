@@ -23,7 +23,6 @@ test.each([
   ],
   [{ code: 'limit_exceeded', limitName: 'totalByteCount' }, 'limit of 20 GB'],
   [{ code: 'limit_exceeded', limitName: 'cooks' }, 'limit of 50,000 cooks'],
-  [{ code: 'timeline_too_long', cookTitle: 'Ribs' }, 'limit of 2,500 timeline entries'],
   [{ code: 'no_space', missingByteCount: 100 }, '1 MB more free space'],
 ])('describeCause(%j) says "%s"', (problem, expectedText) => {
   expect(describeCause(problem)).toContain(expectedText);

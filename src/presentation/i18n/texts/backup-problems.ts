@@ -9,7 +9,6 @@ import type { Cook } from '@domain/cooks/cook';
 import type { Grill } from '@domain/grills/grill';
 import type { Photo } from '@domain/photos/photo';
 import type { Recipe } from '@domain/recipes/recipe';
-import { MAX_ENTRIES_PER_COOK, type TimelineEntry } from '@domain/timeline/timeline-entry';
 
 export const RECORD_NOUNS: Record<RecordType, [singular: string, plural: string]> = {
   cooks: ['cook', 'cooks'],
@@ -122,9 +121,6 @@ export function describeCause(problem: BackupProblem): string {
   }
   if (problem.code === 'limit_exceeded') {
     return `It's over the limit of ${describeLimit(problem.limitName)}.`;
-  }
-  if (problem.code === 'timeline_too_long') {
-    return `“${problem.cookTitle}” would be over the limit of ${formatGrouped(MAX_ENTRIES_PER_COOK)} timeline entries for one cook.`;
   }
   if (problem.code === 'no_space') {
     return `This phone needs at least ${formatByteCount(problem.missingByteCount)} more free space.`;
