@@ -9,6 +9,7 @@ import type { Cook } from '@domain/cooks/cook';
 import type { Grill } from '@domain/grills/grill';
 import type { Photo } from '@domain/photos/photo';
 import type { Recipe } from '@domain/recipes/recipe';
+import type { TimelineEntry } from '@domain/timeline/timeline-entry';
 
 export const RECORD_NOUNS: Record<RecordType, [singular: string, plural: string]> = {
   cooks: ['cook', 'cooks'],
