@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     './plugins/with-android-activity.ts',
     './plugins/with-app-icons.ts',
     './plugins/with-durable-storage.ts',
+    './plugins/with-ios-source-map.ts',
     './plugins/with-private-cloud.ts',
     './plugins/with-widgets.ts',
     '@react-native-community/datetimepicker',

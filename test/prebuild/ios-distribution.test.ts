@@ -32,3 +32,7 @@ test.each([
 ])('Info.plist has a text for %s', (key) => {
   expect(readPlistString('ios/Emberlog/Info.plist', key)).toMatch(/^Emberlog /);
 });
+
+test('an Xcode build writes a source map, which keeps debug information out of the bytecode', () => {
+  expect(projects.readText('ios/.xcode.env')).toMatch(/^export SOURCEMAP_FILE=/m);
+});
