@@ -1,4 +1,4 @@
-import { EMPTY_RECORDS } from '@application/logbook/logbook-records';
+import { applyChanges, EMPTY_RECORDS } from '@application/logbook/logbook-records';
 import { selectCurrentCook, selectOpenCooks } from '@application/logbook/logbook-selectors';
 import { buildWidgetSnapshot } from '@domain/widgets/build-widget-snapshot';
 import { texts } from '@presentation/i18n';
@@ -15,17 +15,15 @@ export const TEST_LOCALIZATION = {
   ),
 };
 
-const indexById = (records) => new Map(records.map((record) => [record.id, record]));
-
 export function buildTestSnapshot(
   cooks,
   { grills = [buildGrill()], meatTempC = null, now = TEST_NOW } = {},
 ) {
-  const records = { ...EMPTY_RECORDS, cooks: indexById(cooks), grills: indexById(grills) };
+  const records = applyChanges(EMPTY_RECORDS, { cooks, grills });
   const openCooks = selectOpenCooks(records);
   const currentCook = selectCurrentCook(records);
   return buildWidgetSnapshot(
-    { ...records, openCooks, currentCook, meatTempC },
+    { cooks, grills: records.grills, openCooks, currentCook, meatTempC },
     now,
     TEST_LOCALIZATION,
   );

@@ -43,15 +43,15 @@ function applyVersions<LiveRecord extends RecordMetadata>(
 
 /** Most writes save one cook, which needs no sort of the whole logbook. */
 function updateSortedCooks(
-  sortedCooks: readonly Cook[],
-  cooks: LogbookRecords['cooks'],
+  { sortedCooks, cooks }: LogbookRecords,
+  nextCooks: LogbookRecords['cooks'],
   { cooks: versions = [] }: RecordChanges,
 ): readonly Cook[] {
   const [version] = versions;
   if (version === undefined) return sortedCooks;
-  if (versions.length === 1 && isLiveRecord(version))
-    return replaceSortedCook(sortedCooks, version);
-  return sortCooksNewestFirst(cooks.values());
+  if (versions.length > 1) return sortCooksNewestFirst(nextCooks.values());
+  if (!isLiveRecord(version)) return sortedCooks.filter(({ id }) => id !== version.id);
+  return replaceSortedCook(sortedCooks, cooks.get(version.id), version);
 }
 
 function applyTimelineChanges(
@@ -90,7 +90,7 @@ export function applyChanges(records: LogbookRecords, changes: RecordChanges): L
   return {
     grills: applyVersions(records.grills, changes.grills),
     cooks,
-    sortedCooks: updateSortedCooks(records.sortedCooks, cooks, changes),
+    sortedCooks: updateSortedCooks(records, cooks, changes),
     recipes: applyVersions(records.recipes, changes.recipes),
     timelines: applyTimelineChanges(records.timelines, changes),
     deletionInstants: applyDeletions(records.deletionInstants, changes),

@@ -1,13 +1,12 @@
 import type { Cook } from '@domain/cooks/cook';
-import { sortCooksNewestFirst } from '@domain/cooks/cook-times';
 import type { Grill } from '@domain/grills/grill';
 import { getUsageByGrillId, type GrillUsage } from '@domain/grills/grill-usage';
 
 import type { LogbookRecords } from './logbook-records';
 import { memoizeByIdentity } from './memoize-by-identity';
 
-const getOpenCooks = memoizeByIdentity((cooks: LogbookRecords['cooks']) =>
-  sortCooksNewestFirst([...cooks.values()].filter((cook) => cook.status !== 'completed')),
+const getOpenCooks = memoizeByIdentity((sortedCooks: readonly Cook[]) =>
+  sortedCooks.filter((cook) => cook.status !== 'completed'),
 );
 
 const getCooksInProgress = memoizeByIdentity((openCooks: readonly Cook[]) =>
@@ -29,7 +28,7 @@ export function selectSortedCooks(records: LogbookRecords): readonly Cook[] {
 
 /** Planned and in-progress cooks, newest first. */
 export function selectOpenCooks(records: LogbookRecords): readonly Cook[] {
-  return getOpenCooks(records.cooks);
+  return getOpenCooks(records.sortedCooks);
 }
 
 /** Latest start first. A merge can leave more than one. */

@@ -13,7 +13,7 @@ function selectWidgetRecords(records: LogbookRecords): WidgetRecords {
   const currentCook = selectCurrentCook(records);
   const entries = currentCook === undefined ? undefined : records.timelines.get(currentCook.id);
   return {
-    cooks: records.cooks,
+    cooks: records.sortedCooks,
     grills: records.grills,
     openCooks: selectOpenCooks(records),
     currentCook,

@@ -26,9 +26,14 @@ export function sortCooksNewestFirst(cooks: Iterable<Cook>): Cook[] {
   return sortItems.map(({ cook }) => cook);
 }
 
-/** Returns `sortedCooks`, which are newest first, with `cook` in place of its previous version. */
-export function replaceSortedCook(sortedCooks: readonly Cook[], cook: Cook): Cook[] {
-  const cooks = sortedCooks.filter(({ id }) => id !== cook.id);
+/** Returns `sortedCooks`, which are newest first, with `cook` in place of `previousCook`. */
+export function replaceSortedCook(
+  sortedCooks: readonly Cook[],
+  previousCook: Cook | undefined,
+  cook: Cook,
+): Cook[] {
+  const cooks = [...sortedCooks];
+  if (previousCook !== undefined) cooks.splice(cooks.indexOf(previousCook), 1);
   const key = getSortKey(cook);
   const olderIndex = cooks.findIndex((otherCook) => getSortKey(otherCook) < key);
   cooks.splice(olderIndex === -1 ? cooks.length : olderIndex, 0, cook);

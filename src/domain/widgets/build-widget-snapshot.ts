@@ -21,7 +21,7 @@ import type {
 export const MAX_PLANNED_ENTRIES = 20;
 
 export interface WidgetRecords {
-  cooks: ReadonlyMap<string, Cook>;
+  cooks: readonly Cook[];
   grills: ReadonlyMap<string, Grill>;
   /** Planned and in-progress cooks, newest first. */
   openCooks: readonly Cook[];
@@ -64,7 +64,7 @@ export function buildWidgetSnapshot(
       currentCook === undefined
         ? buildPlannedTimeline(records, now, localization)
         : [{ startTime: 0, content: buildCookingContent(currentCook, meatTempC, localization) }],
-    grillStats: buildStatsTimeline(records.cooks.values(), now, localization),
+    grillStats: buildStatsTimeline(records.cooks, now, localization),
   };
 }
 
@@ -158,7 +158,7 @@ function buildStatsContent(
 }
 
 function buildStatsTimeline(
-  cooks: Iterable<Cook>,
+  cooks: readonly Cook[],
   now: Date,
   localization: WidgetLocalization,
 ): WidgetTimeline<GrillStatsContent> {
@@ -166,7 +166,7 @@ function buildStatsTimeline(
   const nextMonthStart = addMonths(monthStart, 1);
   // One pass over the logbook serves both months.
   const firstInstant = monthStart.toISOString();
-  const recentCooks = [...cooks].filter(({ endAt }) => endAt !== null && endAt >= firstInstant);
+  const recentCooks = cooks.filter(({ endAt }) => endAt !== null && endAt >= firstInstant);
 
   function buildMonthContent(date: Date): GrillStatsContent {
     const month = localization.formatters.formatMonthName(date);
