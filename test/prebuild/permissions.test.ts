@@ -94,6 +94,7 @@ describe('iOS', () => {
   test('only the camera and the photo library have a usage description', () => {
     expect(projects.readText('ios/Emberlog/Info.plist').match(/NS\w+UsageDescription/g)).toEqual([
       'NSCameraUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
