@@ -6,6 +6,9 @@ const MAX_CHUNK_LENGTH = 500_000;
 /** Starts a value that lists the keys of its chunks. No JSON text starts with it. */
 const CHUNK_LIST_PREFIX = 'chunks:';
 
+/** Invalid anywhere in JSON. Without it, the remaining chunks could parse as a wrong value. */
+const MISSING_CHUNK_MARKER = '\0';
+
 type Item = [key: string, value: string];
 
 function splitText(text: string): string[] {
@@ -20,44 +23,59 @@ function splitText(text: string): string[] {
   return chunks;
 }
 
+function getChunkKeyPrefix(key: string): string {
+  return `chunks/${key}/`;
+}
+
 /**
- * Stores a long value in several rows. New chunks get new keys and are written before the list that
- * names them, so an interrupted write leaves the previous value whole. A key must be read before it
- * is replaced or removed, or its previous chunks stay in `store`.
+ * Stores a long JSON value in several rows. New chunks get new keys and are written before the list
+ * that names them, so an interrupted write leaves the previous value whole. A key must be read before
+ * it is removed or replaced by a short value, or its previous chunks stay in `store`.
  */
 export function createChunkedKeyValueStore(
   store: KeyValueStore,
   idGenerator: IdGenerator,
 ): KeyValueStore {
-  const chunkKeysByKey = new Map<string, string[]>();
+  /** The keys that are known to have chunks, so that a write of any other needs no `listKeys`. */
+  const chunkedKeys = new Set<string>();
 
   async function readChunks(key: string, chunkList: string): Promise<string> {
-    const chunkKeys = chunkList.slice(CHUNK_LIST_PREFIX.length).split(',');
-    chunkKeysByKey.set(key, chunkKeys);
-    return (await store.getItems(chunkKeys)).join('');
+    chunkedKeys.add(key);
+    const chunks = await store.getItems(chunkList.slice(CHUNK_LIST_PREFIX.length).split(','));
+    return chunks.map((chunk) => chunk ?? MISSING_CHUNK_MARKER).join('');
+  }
+
+  /** Includes the chunks of interrupted writes, which no list names. */
+  async function listChunkKeys(key: string): Promise<string[]> {
+    const prefix = getChunkKeyPrefix(key);
+    return (await store.listKeys()).filter((rowKey) => rowKey.startsWith(prefix));
   }
 
   async function removeChunks(keys: readonly string[]): Promise<void> {
-    await store.removeItems(keys.flatMap((key) => chunkKeysByKey.get(key) ?? []));
-    for (const key of keys) chunkKeysByKey.delete(key);
+    for (const key of keys) {
+      if (!chunkedKeys.has(key)) continue;
+      await store.removeItems(await listChunkKeys(key));
+      chunkedKeys.delete(key);
+    }
   }
 
   async function writeLongItem([key, value]: Item): Promise<void> {
+    const previousChunkKeys = await listChunkKeys(key);
     const chunkItems = splitText(value).map((chunk): Item => [
-      `chunks/${idGenerator.createId()}`,
+      getChunkKeyPrefix(key) + idGenerator.createId(),
       chunk,
     ]);
     const chunkKeys = chunkItems.map(([chunkKey]) => chunkKey);
+    chunkedKeys.add(key);
     try {
       await store.setItems(chunkItems);
     } catch (error) {
-      // No list names the stored chunks, so nothing else would remove them.
+      // The usual cause is a full disk, so the space is released at once.
       await store.removeItems(chunkKeys);
       throw error;
     }
     await store.setItems([[key, CHUNK_LIST_PREFIX + chunkKeys.join(',')]]);
-    await removeChunks([key]);
-    chunkKeysByKey.set(key, chunkKeys);
+    await store.removeItems(previousChunkKeys);
   }
 
   return {

@@ -66,3 +66,50 @@ test('removing a key removes its chunks', async () => {
 
   expect(rowStore.items.size).toBe(0);
 });
+
+test('a long value that fills the disk leaves no chunk', async () => {
+  const rowStore = createFakeKeyValueStore();
+  rowStore.remainingWriteCount = 1;
+  // A full disk still allows a removal.
+  rowStore.removeItems = async (keys) => keys.forEach((key) => rowStore.items.delete(key));
+
+  await expect(openStore(rowStore).setItems([['key', 'x'.repeat(600_000)]])).rejects.toThrow();
+
+  expect(await rowStore.listKeys()).toEqual([]);
+});
+
+test.each([1, 2, 3, 4])(
+  'the next write removes the chunks of a write that stopped after %d rows',
+  async (rowCount) => {
+    const rowStore = await createRowsWithLongValue();
+    const items = [['key', 'b'.repeat(600_000)]];
+    const store = await openAndRead(rowStore);
+    rowStore.remainingWriteCount = rowCount;
+    await expect(store.setItems(items)).rejects.toThrow();
+    rowStore.remainingWriteCount = Infinity;
+
+    await (await openAndRead(rowStore)).setItems(items);
+
+    expect(rowStore.items.size).toBe(3);
+  },
+);
+
+test('a write keeps the chunks of a key that starts with its key', async () => {
+  const store = openStore(await createRowsWithLongValue());
+
+  await store.setItems([['k', 'b'.repeat(600_000)]]);
+
+  const [value] = await store.getItems(['key']);
+  expect(value === LONG_VALUE).toBe(true);
+});
+
+test('a value with a missing chunk is invalid JSON', async () => {
+  const rowStore = createFakeKeyValueStore();
+  await openStore(rowStore).setItems([['key', JSON.stringify(['a'.repeat(1_200_000)])]]);
+  const [, middleChunkKey] = rowStore.items.keys();
+  rowStore.items.delete(middleChunkKey);
+
+  const [value] = await openStore(rowStore).getItems(['key']);
+
+  expect(() => JSON.parse(value)).toThrow();
+});
