@@ -1,4 +1,5 @@
 import type { ApplicationCore } from '@application/application-core';
+import { selectListedPhotoIds } from '@application/logbook/logbook-selectors';
 import { deletePhotoFiles } from '@application/photos/photo-files';
 import { sumByteCounts } from '@domain/backup/archive-layout';
 import { BackupError } from '@domain/backup/backup-problem';
@@ -6,7 +7,6 @@ import { planImport } from '@domain/backup/import-plan';
 import { createImportReport, type ImportReport } from '@domain/backup/import-report';
 import { yieldIfLarge } from '@domain/backup/yield-to-event-loop';
 import type { RecordSet } from '@domain/records/record-set';
-import { getListedPhotoIds } from '@domain/sync/merge-records';
 
 import { assertNotCancelled, type BackupTask, createSubtask, rethrowAs } from './backup-task';
 import { assertAvailableSpace, type OpenBackup } from './open-backup';
@@ -14,16 +14,12 @@ import { assertAvailableSpace, type OpenBackup } from './open-backup';
 /** Returns the versions to merge into `local`. */
 type GetIncoming = (local: RecordSet) => RecordSet;
 
-/** Gives back the space of photos that were stored for records that were never written. */
+/** Deletes the files in `photoIds` that were stored for records that were never written. */
 function deleteUnlistedFiles(
   { logbook, services }: ApplicationCore,
   photoIds: string[],
 ): Promise<void> {
-  const { cooks, recipes } = logbook.getState();
-  const listedIds = getListedPhotoIds({
-    cooks: [...cooks.values()],
-    recipes: [...recipes.values()],
-  });
+  const listedIds = selectListedPhotoIds(logbook.getState());
   return deletePhotoFiles(
     services.photoStore,
     photoIds.filter((id) => !listedIds.has(id)),

@@ -56,20 +56,19 @@ function updateSortedCooks(
 
 function applyTimelineChanges(
   timelines: LogbookRecords['timelines'],
-  { entries = [], removedTimelineIds = [] }: RecordChanges,
+  { entries = [], removedEntries = [] }: RecordChanges,
 ): LogbookRecords['timelines'] {
-  if (entries.length === 0 && removedTimelineIds.length === 0) return timelines;
+  const changedEntries = [...entries, ...removedEntries];
+  if (changedEntries.length === 0) return timelines;
   const nextTimelines = new Map(timelines);
   for (const [cookId, timeline] of timelines) {
-    const versions = entries.filter((entry) => entry.cookId === cookId);
-    if (removedTimelineIds.includes(cookId)) {
-      nextTimelines.set(cookId, []);
-    } else if (versions.length > 0) {
-      const changedIds = new Set(versions.map((version) => version.id));
-      const unchangedEntries = timeline.filter((entry) => !changedIds.has(entry.id));
-      const nextEntries = [...unchangedEntries, ...versions.filter(isLiveRecord)];
-      nextTimelines.set(cookId, sortEntriesOldestFirst(nextEntries));
-    }
+    const changedIds = new Set(
+      changedEntries.filter((entry) => entry.cookId === cookId).map(({ id }) => id),
+    );
+    if (changedIds.size === 0) continue;
+    const unchangedEntries = timeline.filter((entry) => !changedIds.has(entry.id));
+    const writtenEntries = entries.filter((entry) => entry.cookId === cookId).filter(isLiveRecord);
+    nextTimelines.set(cookId, sortEntriesOldestFirst([...unchangedEntries, ...writtenEntries]));
   }
   return nextTimelines;
 }

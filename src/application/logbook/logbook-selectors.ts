@@ -1,6 +1,7 @@
 import type { Cook } from '@domain/cooks/cook';
 import type { Grill } from '@domain/grills/grill';
 import { getUsageByGrillId, type GrillUsage } from '@domain/grills/grill-usage';
+import { getListedPhotoIds } from '@domain/sync/merge-records';
 
 import type { LogbookRecords } from './logbook-records';
 import { memoizeByIdentity } from './memoize-by-identity';
@@ -47,4 +48,9 @@ export function selectSortedGrills(records: LogbookRecords): readonly Grill[] {
 
 export function selectGrillUsage(records: LogbookRecords): ReadonlyMap<string, GrillUsage> {
   return getGrillUsage(records.cooks);
+}
+
+/** Iterates in the order of the Cooks list, so that sync transfers the photos on screen first. */
+export function selectListedPhotoIds({ sortedCooks, recipes }: LogbookRecords): Set<string> {
+  return getListedPhotoIds({ cooks: [...sortedCooks], recipes: [...recipes.values()] });
 }

@@ -1,6 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { LogbookRepository, StorageStatus } from '@domain/records/logbook-repository';
+import {
+  isSameRevision,
+  type LogbookRepository,
+  type StorageStatus,
+} from '@domain/records/logbook-repository';
 import { isLiveRecord } from '@domain/records/record';
 import type { RecordChanges, RecordSet } from '@domain/records/record-set';
 import { createFailure, createSuccess, type Result } from '@domain/result';
@@ -9,7 +13,15 @@ import { sortEntriesOldestFirst, type TimelineEntry } from '@domain/timeline/tim
 
 import { applyChanges, EMPTY_RECORDS, type LogbookRecords } from './logbook-records';
 
+/** The number of times that writes can interrupt one `readAllRecords`. */
+const MAX_INTERRUPTION_COUNT = 3;
+
 export type WriteResult = Result<void, 'write_failed'>;
+
+interface StoredRecords {
+  records: RecordSet;
+  storageStatus: StorageStatus;
+}
 
 /**
  * Computes a write from the latest records. No other write runs between this call and the write,
@@ -27,7 +39,7 @@ export interface LogbookState extends LogbookRecords {
   /** Adds the cook's entries to `timelines`, where writes then keep them current. */
   loadTimeline: (cookId: string) => Promise<Result<void, 'read_failed'>>;
   /** Reads every stored record with the status of that moment. Rejects rather than omit any. */
-  readAllRecords: () => Promise<{ records: RecordSet; storageStatus: StorageStatus }>;
+  readAllRecords: () => Promise<StoredRecords>;
   /** The one write path of edits, sync and import. State changes only after storage has. */
   writeRecords: (buildChanges: BuildChanges) => Promise<WriteResult>;
 }
@@ -49,8 +61,9 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
     async function loadLogbook(): Promise<void> {
       const records = applyChanges(EMPTY_RECORDS, await repository.loadStartupRecords());
       const timelines = new Map<string, TimelineEntry[]>();
-      for (const cookId of get().timelines.keys())
+      for (const cookId of get().timelines.keys()) {
         timelines.set(cookId, await readTimeline(cookId));
+      }
       publishRecords({ ...records, timelines });
     }
 
@@ -65,25 +78,34 @@ export function createLogbookStore(repository: LogbookRepository): LogbookStore 
       return get().storageStatus;
     }
 
-    /** A save does not wait for this long read: it runs between two batches, and the read restarts. */
-    async function readAllRecords(): ReturnType<LogbookState['readAllRecords']> {
-      const { epoch, revision } = await enqueueTask(publishStatus);
-      const records = await repository.loadAllRecords(enqueueTask);
-      const storageStatus = await enqueueTask(publishStatus);
-      const isConsistent = storageStatus.epoch === epoch && storageStatus.revision === revision;
-      return isConsistent ? { records, storageStatus } : readAllRecords();
+    /**
+     * A write runs between two batches of this long read, which then restarts. The last attempt is
+     * one task that writes wait for, so that frequent writes cannot starve the read.
+     */
+    async function readAllRecords(): Promise<StoredRecords> {
+      for (let attemptCount = 0; attemptCount < MAX_INTERRUPTION_COUNT; attemptCount += 1) {
+        const initialStatus = await enqueueTask(publishStatus);
+        const records = await repository.loadAllRecords(enqueueTask);
+        const storageStatus = await enqueueTask(publishStatus);
+        if (isSameRevision(initialStatus, storageStatus)) return { records, storageStatus };
+      }
+      return enqueueTask(async () => {
+        const records = await repository.loadAllRecords();
+        return { records, storageStatus: await publishStatus() };
+      });
     }
 
     async function writeRecords(buildChanges: BuildChanges): Promise<WriteResult> {
-      const { revision } = repository.getStatus();
+      const initialStatus = repository.getStatus();
       let changes: RecordChanges;
       try {
         changes = await buildChanges(get(), repository.loadAllRecords);
         await repository.saveChanges(changes);
       } catch {
-        // A new revision means that storage may hold part of the write.
-        if (repository.getStatus().revision !== revision)
+        if (!isSameRevision(initialStatus, repository.getStatus())) {
+          // Storage may hold part of the write.
           await loadLogbook().catch(() => undefined);
+        }
         return createFailure('write_failed');
       }
       publishRecords(applyChanges(get(), changes));

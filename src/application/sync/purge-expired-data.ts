@@ -3,10 +3,8 @@ import * as z from 'zod';
 import type { ApplicationCore } from '@application/application-core';
 import { readDraftPhotoIds } from '@application/drafts/draft-store';
 import { deletePhotoFiles } from '@application/photos/photo-files';
-import type { RecordSet } from '@domain/records/record-set';
 import { createDeviceValue } from '@domain/sync/device-value';
-import { getListedPhotoIds, mergeRecords } from '@domain/sync/merge-records';
-import { createEmptyRecordSet } from '@domain/sync/record-sets';
+import { getListedPhotoIds } from '@domain/sync/merge-records';
 import { listOwnerlessPhotoIds, planPurge } from '@domain/sync/retention';
 
 import { trackUnlistedPhotos } from './unlisted-photos';
@@ -14,36 +12,29 @@ import { trackUnlistedPhotos } from './unlisted-photos';
 /** A purge reads every record, so it does not run with each sync. */
 const PURGE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** Resolves to whether everything was written. */
+/** Resolves to false when the write failed. */
 async function purgeRecordsAndPhotos(core: ApplicationCore, now: Date): Promise<boolean> {
   const { logbook, services } = core;
   const fileIds = await services.photoStore.listPhotoIds();
   const draftPhotoIds = await readDraftPhotoIds(core);
-  let expiredPhotoIds: string[] = [];
-  let retainedTombstones: RecordSet['entries'] = [];
+  let expiredPhotoIds = new Set<string>();
 
   const purgeResult = await logbook.getState().writeRecords(async (_, loadAllRecords) => {
     const records = await loadAllRecords();
     const storedIds = [...fileIds, ...records.photos.map((photo) => photo.id)];
     const expiredIds = trackUnlistedPhotos(core, 'local', storedIds);
-    // After a write that failed part-way, storage can list a photo that the state does not.
-    for (const id of getListedPhotoIds(records)) expiredIds.delete(id);
-    for (const id of [...draftPhotoIds, ...listOwnerlessPhotoIds(records)]) expiredIds.delete(id);
-    const plan = planPurge(records, now);
-    expiredPhotoIds = [...expiredIds];
-    retainedTombstones = plan.retainedTombstones;
-    const removedPhotos = records.photos.filter((photo) => expiredIds.has(photo.id));
-    return { ...plan.changes, removedPhotos };
+    const retainedIds = new Set([
+      // After a write that failed part-way, storage can list a photo that the state does not.
+      ...getListedPhotoIds(records),
+      ...draftPhotoIds,
+      ...listOwnerlessPhotoIds(records),
+    ]);
+    expiredPhotoIds = new Set([...expiredIds].filter((id) => !retainedIds.has(id)));
+    const removedPhotos = records.photos.filter((photo) => expiredPhotoIds.has(photo.id));
+    return { ...planPurge(records, now), removedPhotos };
   });
-  if (!purgeResult.ok) return false;
-  await deletePhotoFiles(services.photoStore, expiredPhotoIds);
-  if (retainedTombstones.length === 0) return true;
-
-  const tombstones = { ...createEmptyRecordSet(), entries: retainedTombstones };
-  const tombstoneResult = await logbook
-    .getState()
-    .writeRecords(async (_, loadAllRecords) => mergeRecords(await loadAllRecords(), tombstones));
-  return tombstoneResult.ok;
+  if (purgeResult.ok) await deletePhotoFiles(services.photoStore, [...expiredPhotoIds]);
+  return purgeResult.ok;
 }
 
 /**

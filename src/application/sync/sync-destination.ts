@@ -5,7 +5,7 @@ import { getSyncProblem, type SyncProblem } from '@domain/sync/sync-error';
 import { removeExpiredCloudPhotos, transferPhotos } from './sync-photos';
 import { syncRecords } from './sync-records';
 
-/** `transferring`: nothing failed, but files are still on their way. */
+/** `transferring`: nothing failed, but an upload or download is unfinished. */
 export type SyncOutcome = 'synced' | 'transferring' | SyncProblem;
 
 async function syncRecordsAndPhotos(

@@ -1,10 +1,11 @@
 import type { ApplicationCore } from '@application/application-core';
+import { selectListedPhotoIds } from '@application/logbook/logbook-selectors';
 import type { CloudPhoto, CloudPhotoStore, DestinationKind } from '@domain/sync/cloud-ports';
 import { SyncError } from '@domain/sync/sync-error';
 
-import { selectListedPhotoIds, trackUnlistedPhotos } from './unlisted-photos';
+import { trackUnlistedPhotos } from './unlisted-photos';
 
-/** One bad file must not hold back the others, and a dead connection must not be tried for each. */
+/** One failing file must not block the others, and a failed connection must not be tried for each. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 type Transfer = () => Promise<void>;
@@ -28,7 +29,7 @@ async function runTransfers(transfers: Transfer[], shouldStop: () => boolean): P
 
 /**
  * Uploads the listed photos that the cloud lacks and downloads those that the phone lacks. Resolves
- * to false when an edit cut this short, so that it does not wait behind hundreds of photos.
+ * to false when an edit stopped the transfers, so that its push does not wait for them.
  */
 export async function transferPhotos(
   { logbook, services: { photoStore } }: ApplicationCore,

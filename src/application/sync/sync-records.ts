@@ -47,8 +47,9 @@ async function storePulledRecords(logbook: LogbookStore, records: RecordSet): Pr
   const result = await logbook
     .getState()
     .writeRecords(async (_, loadAllRecords) => mergeRecords(await loadAllRecords(), records));
-  if (!result.ok)
+  if (!result.ok) {
     throw new SyncError('storage_failed', 'writeRecords failed for the pulled records');
+  }
 }
 
 /** Resolves to `null` when the storage epoch changed during the attempt. */
@@ -56,9 +57,13 @@ async function attemptSync(
   { logbook, services }: ApplicationCore,
   { kind, cloudSync }: SyncDestination,
 ): Promise<RecordSyncResult | null> {
-  const stored = createDeviceValue(services.cloud.deviceState, `progress-${kind}`, progressSchema);
+  const progressValue = createDeviceValue(
+    services.cloud.deviceState,
+    `progress-${kind}`,
+    progressSchema,
+  );
   const initialStatus = logbook.getState().storageStatus;
-  const storedProgress = stored.readValue();
+  const storedProgress = progressValue.readValue();
   const previous =
     storedProgress !== null && isProgressValid(storedProgress, initialStatus)
       ? storedProgress
@@ -73,7 +78,7 @@ async function attemptSync(
   if (epoch !== initialStatus.epoch) return null;
   const pushedRevision = previous?.pushedRevision ?? null;
   let { cursor } = pull;
-  stored.writeValue({ epoch, cursor, pushedRevision });
+  progressValue.writeValue({ epoch, cursor, pushedRevision });
   const problem = pull.readProblem ?? (pull.hasNewerFormat ? 'newer_format' : null);
   const result: RecordSyncResult = { isPullComplete: pull.isComplete, problem };
 
@@ -88,7 +93,7 @@ async function attemptSync(
     } catch (error) {
       return { ...result, problem: getSyncProblem(error) };
     }
-    stored.writeValue({ epoch, cursor, pushedRevision: storageStatus.revision });
+    progressValue.writeValue({ epoch, cursor, pushedRevision: storageStatus.revision });
   }
   await cloudSync.removeOlderSnapshots(cursor);
   return result;
@@ -96,7 +101,7 @@ async function attemptSync(
 
 /**
  * Merges the unseen snapshots, then pushes one if storage changed since the last push. A merge that
- * finds nothing newer writes nothing, so two phones do not answer each other for ever.
+ * finds nothing newer writes nothing, so two phones do not trigger each other's pushes in a loop.
  */
 export async function syncRecords(
   core: ApplicationCore,

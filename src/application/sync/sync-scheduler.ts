@@ -1,4 +1,5 @@
 import type { ApplicationCore } from '@application/application-core';
+import { isSameRevision } from '@domain/records/logbook-repository';
 
 import type { SyncStore } from './sync-store';
 
@@ -40,8 +41,7 @@ export function startSyncScheduler(
 
   const unsubscribeFunctions = [
     logbook.subscribe(({ storageStatus }, { storageStatus: previous }) => {
-      const { epoch, revision } = storageStatus;
-      if (epoch === previous.epoch && revision === previous.revision) return;
+      if (isSameRevision(storageStatus, previous)) return;
       hasUnsyncedChange = true;
       retryCount = 0;
       scheduleSync(CHANGE_DEBOUNCE_MS);

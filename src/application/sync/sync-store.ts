@@ -56,7 +56,7 @@ export function createSyncStore(core: ApplicationCore): SyncStore {
       set({ isSyncing: false });
     }
 
-    /** `lastSyncAt` describes the last one. The device backup stays current beside a folder. */
+    /** `lastSyncAt` describes the last destination. A folder does not replace the device backup. */
     function listDestinations(folder: SyncFolder | null): SyncDestination[] {
       if (folder === null || cloud.folderAccess === null) return [cloud.defaultDestination];
       return [cloud.defaultDestination, cloud.folderAccess.createDestination(folder)];

@@ -1,20 +1,12 @@
 import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
-import { selectSortedCooks } from '@application/logbook/logbook-selectors';
-import type { LogbookState } from '@application/logbook/logbook-store';
+import { selectListedPhotoIds } from '@application/logbook/logbook-selectors';
 import type { DestinationKind } from '@domain/sync/cloud-ports';
 import { createDeviceValue } from '@domain/sync/device-value';
-import { getListedPhotoIds } from '@domain/sync/merge-records';
 import { isPastRetention } from '@domain/sync/retention';
 
 const instantsByPhotoIdSchema = z.record(z.string(), z.string());
-
-/** Iterates in the order of the Cooks list, so that the photos on screen arrive first. */
-export function selectListedPhotoIds(state: LogbookState): Set<string> {
-  const cooks = [...selectSortedCooks(state)];
-  return getListedPhotoIds({ cooks, recipes: [...state.recipes.values()] });
-}
 
 /**
  * Stores when this phone first saw each of `storedPhotoIds` in `location` with no record listing it,

@@ -12,7 +12,7 @@ export interface ArchiveLayout {
   findPhotoFile: (photoId: string) => ArchiveFile | undefined;
 }
 
-/** Windows tools write backslashes, and neither Windows nor macOS minds letter case. */
+/** Windows tools write backslashes, and paths on Windows and macOS are case-insensitive. */
 function splitPath(path: string): string[] {
   return path
     .toLowerCase()
@@ -61,7 +61,6 @@ export function readArchiveLayout(files: ArchiveFile[]): ArchiveLayout {
   );
   return {
     dataFile,
-    findPhotoFile: (photoId) =>
-      filesByPath.get([...rootSegments, getPhotoPath(photoId.toLowerCase())].join('/')),
+    findPhotoFile: (photoId) => filesByPath.get([...rootSegments, getPhotoPath(photoId)].join('/')),
   };
 }

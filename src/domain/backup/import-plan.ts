@@ -1,5 +1,5 @@
 import { getNextUpdatedAt, isLiveRecord } from '@domain/records/record';
-import type { RecordSet } from '@domain/records/record-set';
+import { createEmptyRecordSet, type RecordSet } from '@domain/records/record-set';
 import {
   applyVersions,
   getListedPhotoIds,
@@ -7,7 +7,6 @@ import {
   mergeRecords,
   type RecordVersion,
 } from '@domain/sync/merge-records';
-import { createEmptyRecordSet } from '@domain/sync/record-sets';
 
 export interface ImportPlan {
   /** The records to write. */

@@ -13,6 +13,11 @@ export interface StorageStatus {
   damagedShardCount: number;
 }
 
+/** Whether no write and no quarantine happened between `first` and `second`. */
+export function isSameRevision(first: StorageStatus, second: StorageStatus): boolean {
+  return first.epoch === second.epoch && first.revision === second.revision;
+}
+
 export class NewerFormatError extends Error {}
 
 /** Durable record storage. Callers must not overlap calls. */
@@ -25,6 +30,7 @@ export interface LogbookRepository {
    * Each batch of reads goes through `runBatch`, and other calls may run between two batches.
    */
   loadAllRecords: (runBatch?: EnqueueTask) => Promise<RecordSet>;
+  /** Each shard is replaced atomically, but a failure can leave only some of them replaced. */
   saveChanges: (changes: RecordChanges) => Promise<void>;
   getStatus: () => StorageStatus;
 }

@@ -19,11 +19,14 @@ export const recordSetSchema = z.object({
 
 export type RecordSet = z.infer<typeof recordSetSchema>;
 
-/** One write: records to insert or replace by id, and values to remove. */
+/** One write: records to insert or replace by id, and records to remove without a tombstone. */
 export interface RecordChanges extends Partial<RecordSet> {
   removedPhotos?: { id: string; ownerId: string }[];
-  /** Ids of cooks whose timeline entries are all removed. */
-  removedTimelineIds?: string[];
+  removedEntries?: { id: string; cookId: string }[];
+}
+
+export function createEmptyRecordSet(): RecordSet {
+  return { grills: [], cooks: [], recipes: [], photos: [], entries: [] };
 }
 
 export function countRecords(records: RecordSet): number {

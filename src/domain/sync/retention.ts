@@ -14,13 +14,8 @@ export function isPurged(version: { deleted: boolean }): boolean {
   return version.deleted && !('createdAt' in version);
 }
 
-function selectExpiredVersions<Version extends { deleted: boolean; updatedAt: string }>(
-  versions: Version[],
-  now: Date,
-): Version[] {
-  return versions.filter(
-    (version) => version.deleted && !isPurged(version) && isPastRetention(version.updatedAt, now),
-  );
+function isExpired(version: { deleted: boolean; updatedAt: string }, now: Date): boolean {
+  return version.deleted && !isPurged(version) && isPastRetention(version.updatedAt, now);
 }
 
 function createTombstone({ id, updatedAt }: Omit<Tombstone, 'deleted'>): Tombstone {
@@ -37,37 +32,24 @@ export function listOwnerlessPhotoIds({ cooks, recipes, photos }: RecordSet): st
   return photos.filter(({ ownerId }) => !ownerIds.has(ownerId)).map(({ id }) => id);
 }
 
-export interface PurgePlan {
-  changes: RecordChanges;
-  /**
-   * The deleted entries of the removed timelines, to be written again afterwards. Without them, a
-   * later edit that restores the cook would also restore those entries.
-   */
-  retainedTombstones: EntryVersion[];
-}
-
-/** Replaces records deleted 30 days ago with tombstones, and removes a purged cook's timeline. */
-export function planPurge(records: RecordSet, now: Date): PurgePlan {
-  const cooks = selectExpiredVersions(records.cooks, now).map(createTombstone);
+/**
+ * Replaces records deleted 30 days ago with tombstones, and removes a purged cook's live entries.
+ * Its deleted entries keep a tombstone, or a later edit that restores the cook would restore them.
+ */
+export function planPurge(records: RecordSet, now: Date): RecordChanges {
+  const cooks = records.cooks.filter((cook) => isExpired(cook, now)).map(createTombstone);
   const purgedCookIds = new Set([...records.cooks.filter(isPurged), ...cooks].map(({ id }) => id));
-  const removedTimelineIds = new Set(
-    records.entries
-      .filter((entry) => purgedCookIds.has(entry.cookId) && !isPurged(entry))
-      .map((entry) => entry.cookId),
-  );
 
   return {
-    changes: {
-      grills: selectExpiredVersions(records.grills, now).map(createTombstone),
-      cooks,
-      recipes: selectExpiredVersions(records.recipes, now).map(createTombstone),
-      entries: selectExpiredVersions(records.entries, now)
-        .filter((entry) => !removedTimelineIds.has(entry.cookId))
-        .map(createEntryTombstone),
-      removedTimelineIds: [...removedTimelineIds],
-    },
-    retainedTombstones: records.entries
-      .filter((entry) => removedTimelineIds.has(entry.cookId) && !isLiveRecord(entry))
+    grills: records.grills.filter((grill) => isExpired(grill, now)).map(createTombstone),
+    cooks,
+    recipes: records.recipes.filter((recipe) => isExpired(recipe, now)).map(createTombstone),
+    entries: records.entries
+      .filter((entry) => entry.deleted && !isPurged(entry))
+      .filter((entry) => isExpired(entry, now) || purgedCookIds.has(entry.cookId))
       .map(createEntryTombstone),
+    removedEntries: records.entries
+      .filter(isLiveRecord)
+      .filter(({ cookId }) => purgedCookIds.has(cookId)),
   };
 }

@@ -29,6 +29,9 @@ export function groupChangesByShardKey(changes: RecordChanges): Map<string, Shar
   for (const photo of changes.photos ?? []) {
     addEdit(getShardKey('photos', photo.ownerId), photo.id, photo);
   }
+  for (const entry of changes.removedEntries ?? []) {
+    addEdit(getTimelineKey(entry.cookId), entry.id, null);
+  }
   for (const entry of changes.entries ?? []) {
     addEdit(getTimelineKey(entry.cookId), entry.id, entry);
   }

@@ -13,7 +13,7 @@ import {
   METADATA_KEY,
   TIMELINE_KEY_PREFIX,
 } from './shard-keys';
-import { createMetadata, readMetadata } from './storage-metadata';
+import { createMetadata, readMetadata, type StorageMetadata } from './storage-metadata';
 
 /** Each storage call resolves on a later turn, so taps are handled between two batches. */
 const BATCH_KEY_COUNT = 32;
@@ -26,7 +26,7 @@ function splitIntoBatches<Item>(items: Item[]): Item[][] {
   );
 }
 
-const runAtOnce: EnqueueTask = (task) => task();
+const runImmediately: EnqueueTask = (task) => task();
 
 function isShard(value: unknown): value is ShardRecord[] {
   return (
@@ -59,13 +59,17 @@ export function createShardedLogbookRepository(
   let metadata = createMetadata(idGenerator.createId());
   const damagedKeys = new Set<string>();
 
+  async function writeMetadata(nextMetadata: StorageMetadata): Promise<void> {
+    await keyValueStore.setItems([[METADATA_KEY, JSON.stringify(nextMetadata)]]);
+    metadata = nextMetadata;
+  }
+
+  /** The shard is removed last, once its copy and the new `epoch` are stored. */
   async function quarantineShard(key: string, text: string): Promise<void> {
     damagedKeys.add(key);
-    metadata = createMetadata(idGenerator.createId());
-    await keyValueStore.setItems([
-      [METADATA_KEY, JSON.stringify(metadata)],
-      [getQuarantineKey(key, metadata.epoch), text],
-    ]);
+    const epoch = idGenerator.createId();
+    await keyValueStore.setItems([[getQuarantineKey(key, epoch), text]]);
+    await writeMetadata(createMetadata(epoch));
     await keyValueStore.removeItems([key]);
   }
 
@@ -83,7 +87,7 @@ export function createShardedLogbookRepository(
     return shards;
   }
 
-  async function readShardBatches(keys: string[], runBatch = runAtOnce): Promise<ShardRecord[][]> {
+  async function readShardBatches(keys: string[], runBatch: EnqueueTask): Promise<ShardRecord[][]> {
     const shards: ShardRecord[][] = [];
     for (const batchKeys of splitIntoBatches(keys)) {
       shards.push(...(await runBatch(() => readShards(batchKeys))));
@@ -98,13 +102,24 @@ export function createShardedLogbookRepository(
     } catch {
       const shards: ShardRecord[][] = [];
       for (const key of keys) {
-        await readShards([key]).then(
-          (keyShards) => shards.push(...keyShards),
-          () => damagedKeys.add(key),
-        );
+        try {
+          shards.push(...(await readShards([key])));
+        } catch {
+          damagedKeys.add(key);
+        }
       }
       return shards;
     }
+  }
+
+  /** An empty shard is removed, so that `loadAllRecords` reads no timeline of a purged cook. */
+  async function writeShards(shards: { key: string; records: ShardRecord[] }[]): Promise<void> {
+    const filledShards = shards.filter(({ records }) => records.length > 0);
+    const emptyShards = shards.filter(({ records }) => records.length === 0);
+    await keyValueStore.setItems(
+      filledShards.map(({ key, records }) => [key, JSON.stringify(records)]),
+    );
+    await keyValueStore.removeItems(emptyShards.map(({ key }) => key));
   }
 
   return {
@@ -116,9 +131,9 @@ export function createShardedLogbookRepository(
 
     loadTimeline: (cookId) => readRecords<'entries'>(readShards, [getTimelineKey(cookId)]),
 
-    async loadAllRecords(runBatch) {
+    async loadAllRecords(runBatch = runImmediately) {
       const readBatches: ReadShards = (shardKeys) => readShardBatches(shardKeys, runBatch);
-      const keys = await keyValueStore.listKeys();
+      const keys = await runBatch(keyValueStore.listKeys);
       const timelineKeys = keys.filter((key) => key.startsWith(TIMELINE_KEY_PREFIX));
       return {
         ...(await readStartupRecords(readBatches)),
@@ -129,25 +144,21 @@ export function createShardedLogbookRepository(
 
     async saveChanges(changes) {
       const editsByKey = groupChangesByShardKey(changes);
-      const removedKeys = (changes.removedTimelineIds ?? []).map(getTimelineKey);
-      if (editsByKey.size === 0 && removedKeys.length === 0) return;
+      if (editsByKey.size === 0) return;
 
-      const shards = await readShardBatches([...editsByKey.keys()]);
-      const updates = [...editsByKey].map(([key, edit], index) => ({
+      const shards = await readShardBatches([...editsByKey.keys()], runImmediately);
+      // A write can stop part-way. The revision goes first, so that sync notices the stored part.
+      await writeMetadata({ ...metadata, revision: metadata.revision + 1 });
+      const edits = [...editsByKey].map(([key, edit], index) => ({
         key,
         edit,
         shard: shards[index] ?? [],
       }));
-      // A write can stop part-way. The revision goes first, so that sync notices the stored part.
-      const nextMetadata = { ...metadata, revision: metadata.revision + 1 };
-      await keyValueStore.setItems([[METADATA_KEY, JSON.stringify(nextMetadata)]]);
-      metadata = nextMetadata;
-      for (const batch of splitIntoBatches(updates)) {
-        await keyValueStore.setItems(
-          batch.map(({ key, edit, shard }) => [key, JSON.stringify(applyShardEdit(shard, edit))]),
+      for (const batch of splitIntoBatches(edits)) {
+        await writeShards(
+          batch.map(({ key, edit, shard }) => ({ key, records: applyShardEdit(shard, edit) })),
         );
       }
-      await keyValueStore.removeItems(removedKeys);
     },
 
     getStatus: () => ({

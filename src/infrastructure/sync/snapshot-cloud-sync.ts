@@ -1,8 +1,7 @@
 import * as z from 'zod';
 
-import type { RecordSet } from '@domain/records/record-set';
+import { createEmptyRecordSet, type RecordSet } from '@domain/records/record-set';
 import type { CloudSync, PullResult, SyncCursor, TaskScheduler } from '@domain/sync/cloud-ports';
-import { createEmptyRecordSet } from '@domain/sync/record-sets';
 import { getSyncProblem, SyncError, type SyncProblem } from '@domain/sync/sync-error';
 import { parseJson } from '@domain/system/parse-json';
 import type { IdGenerator } from '@domain/system/system-ports';
@@ -107,7 +106,7 @@ export function createSnapshotCloudSync(options: SnapshotCloudSyncOptions): Clou
     },
 
     async pushRecords(records, cursorText) {
-      // Each further snapshot would wait on this phone's disk behind the refused one.
+      // Each further snapshot would stay in the upload queue and use local disk space.
       if ((await listSnapshots()).some(isOverQuota)) {
         throw new SyncError('full', 'An earlier snapshot has uploadState "over_quota"');
       }

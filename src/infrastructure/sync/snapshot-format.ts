@@ -12,7 +12,7 @@ const VALIDATED_CHUNK_LENGTH = 100;
 
 const RECORD_TYPES = ['grills', 'cooks', 'recipes', 'photos', 'entries'] as const;
 
-type RecordType = (typeof RECORD_TYPES)[number];
+type RecordType = keyof RecordSet;
 type RecordByType = { [Type in RecordType]: RecordSet[Type][number] };
 type RecordLists = { [Type in RecordType]: RecordByType[Type][] };
 
@@ -52,7 +52,8 @@ export async function formatSnapshot(
   return [...lines, formatEndLine(lines.length)].join('\n');
 }
 
-function addRecord<Type extends RecordType>(
+/** Returns false, and adds nothing, when `value` fails the schema of `type`. */
+function addValidRecord<Type extends RecordType>(
   records: Pick<RecordLists, Type>,
   type: Type,
   value: unknown,
@@ -85,7 +86,7 @@ export async function collectSnapshotRecords(
   for (const [index, line] of unknownLines.entries()) {
     if (index % VALIDATED_CHUNK_LENGTH === 0) await taskScheduler.yieldToEventLoop();
     const pair = lineSchema.safeParse(parseJson(line)).data;
-    if (pair !== undefined && addRecord(records, pair[0], pair[1])) knownLines.add(line);
+    if (pair !== undefined && addValidRecord(records, pair[0], pair[1])) knownLines.add(line);
     else isComplete = false;
   }
   return isComplete;

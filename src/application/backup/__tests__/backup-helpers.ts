@@ -1,3 +1,5 @@
+import { readAllVersions } from '@test/backup-files';
+
 import { exportBackup } from '../export-backup';
 import { importBackup, pickBackup } from '../import-backup';
 
@@ -13,4 +15,9 @@ export async function importZip(application, zipBytes, task = SILENT_TASK) {
   application.services.backupArchive.pickedBytes = zipBytes;
   const { value: reader } = await pickBackup(application);
   return importBackup(application, reader, task);
+}
+
+export async function expectSameLogbook(services, expectedServices) {
+  expect(await readAllVersions(services)).toEqual(await readAllVersions(expectedServices));
+  expect(services.photoStore.files).toEqual(expectedServices.photoStore.files);
 }

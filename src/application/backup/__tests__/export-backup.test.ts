@@ -91,6 +91,17 @@ test('a timeline that two phones filled exports and imports whole', async () => 
   expect(await target.services.logbookRepository.loadTimeline(cook.id)).toEqual(entries);
 });
 
+test('the photo files of a corrupt photo shard are exported', async () => {
+  const source = await createTestApplication({ records: buildBackupRecords() });
+  const target = await createTestApplication();
+  const { items } = source.services.keyValueStore;
+  for (const key of items.keys()) if (key.startsWith('logbook/photos/')) items.set(key, '[{');
+
+  await importZip(target, await exportZip(source));
+
+  expect(target.services.photoStore.files).toEqual(source.services.photoStore.files);
+});
+
 test('exportBackup fails rather than omit an unreadable shard', async () => {
   const application = await createTestApplication({ records });
   application.services.keyValueStore.unreadableKeys.add(`logbook/entries/${cook.id}`);

@@ -1,26 +1,14 @@
-import { strFromU8, strToU8, zipSync } from 'fflate';
-
 import { saveCook, updateCook } from '@application/cooks/cook-operations';
 import { sumCounts } from '@domain/backup/import-report';
-import {
-  buildBackupFiles,
-  buildBackupRecords,
-  buildBackupZip,
-  readAllVersions,
-} from '@test/backup-files';
+import { buildBackupRecords, buildBackupZip, readAllVersions } from '@test/backup-files';
 import { buildCook, buildGrill, createTestId, getInstantFromNow } from '@test/builders';
 import { createPhotoBytes } from '@test/fakes/photo-fakes';
-import { createTestApplication, createTestServices, launchApplication } from '@test/test-services';
+import { createTestApplication, createTestServices } from '@test/test-services';
 
-import { exportZip, importZip, SILENT_TASK } from './backup-helpers';
+import { expectSameLogbook, exportZip, importZip, SILENT_TASK } from './backup-helpers';
 
 const records = buildBackupRecords();
 const [cook] = records.cooks;
-
-async function expectSameLogbook(services, expectedServices) {
-  expect(await readAllVersions(services)).toEqual(await readAllVersions(expectedServices));
-  expect(services.photoStore.files).toEqual(expectedServices.photoStore.files);
-}
 
 test('records, timeline entries and photo bytes round-trip', async () => {
   const source = await createTestApplication({ records });
@@ -181,84 +169,6 @@ test('a finished import leaves no temporary files', async () => {
   await importZip(application, buildBackupZip(records));
 
   expect(application.services.backupArchive.openHandles.size).toBe(0);
-});
-
-describe('a zip that was packed again', () => {
-  const files = buildBackupFiles(records);
-  const json = strFromU8(files['data.json']);
-  const mapPaths = (mapPath) =>
-    Object.fromEntries(Object.entries(files).map(([path, bytes]) => [mapPath(path), bytes]));
-
-  test.each([
-    [
-      'by macOS',
-      {
-        ...mapPaths((path) => `backup/${path}`),
-        'backup/': new Uint8Array(),
-        'backup/.DS_Store': strToU8('Bud1'),
-        '__MACOSX/backup/._data.json': strToU8('metadata'),
-      },
-    ],
-    ['with backslashes', mapPaths((path) => `My backup (1)/${path}`.replaceAll('/', '\\'))],
-    ['two directories deep', mapPaths((path) => `Downloads/Grillbücher/${path}`)],
-    ['with paths that start with ./', mapPaths((path) => `./${path}`)],
-    ['in upper case', mapPaths((path) => path.toUpperCase())],
-    ['with a byte order mark', { ...files, 'data.json': strToU8(`\uFEFF${json}`) }],
-    ['with CRLF line ends', { ...files, 'data.json': strToU8(json.replaceAll('\n', '\r\n')) }],
-  ])('imports %s', async (_title, repackedFiles) => {
-    const application = await createTestApplication();
-
-    await importZip(application, zipSync(repackedFiles));
-
-    await expectSameLogbook(application.services, await createTestServices({ records }));
-  });
-});
-
-describe.each(['keyValueStore', 'photoStore'])('a failure at each write to %s', (storeName) => {
-  const earlierCook = buildCook({ title: 'Earlier', photoIds: [createTestId()] });
-  const zipBytes = buildBackupZip({ ...records, settings: { unit: 'C' } });
-
-  /** Yields an application whose import failed after 0, 1, 2… writes, until one succeeds. */
-  async function* generateFailedImports(localRecords) {
-    for (let writeCount = 0; ; writeCount += 1) {
-      const application = await createTestApplication({ records: localRecords });
-      application.services[storeName].remainingWriteCount = writeCount;
-      const result = await importZip(application, zipBytes);
-      application.services[storeName].remainingWriteCount = Infinity;
-      if (result.ok) return expect(writeCount).toBeGreaterThanOrEqual(3);
-      expect(result.error).toEqual({ code: 'write_failed' });
-      yield application;
-    }
-  }
-
-  test('leaves a logbook that opens with every earlier record', async () => {
-    for await (const { services } of generateFailedImports({ cooks: [earlierCook] })) {
-      const { logbook } = await launchApplication(services);
-
-      expect(logbook.getState().cooks.get(earlierCook.id)).toEqual(earlierCook);
-      expect(services.photoStore.files.has(earlierCook.photoIds[0])).toBe(true);
-    }
-  });
-
-  test('is completed by a second import after a relaunch', async () => {
-    for await (const { services } of generateFailedImports({})) {
-      const application = await launchApplication(services);
-
-      await importZip(application, zipBytes);
-
-      await expectSameLogbook(services, await createTestServices({ records }));
-      expect(application.settings.getState().unit).toBe('C');
-    }
-  });
-
-  test('is completed by a second import without a relaunch', async () => {
-    for await (const application of generateFailedImports({})) {
-      await importZip(application, zipBytes);
-
-      const { grills, cooks, recipes } = application.logbook.getState();
-      expect([grills.size, cooks.size, recipes.size]).toEqual([1, 1, 1]);
-    }
-  });
 });
 
 test('a second import of the same file skips every record', async () => {

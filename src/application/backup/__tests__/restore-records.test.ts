@@ -25,10 +25,15 @@ async function restoreInto(localRecords) {
   return readAllVersions(application.services);
 }
 
-test('a cook that was deleted later stays deleted and is counted as restorable', async () => {
-  const { application, report } = await importAfterDeletion();
+test('a cook that was deleted later stays deleted', async () => {
+  const { application } = await importAfterDeletion();
 
   expect(application.logbook.getState().cooks.size).toBe(0);
+});
+
+test('a cook that was deleted later is counted as restorable', async () => {
+  const { report } = await importAfterDeletion();
+
   expect(report.cooks.restorableCount).toBe(1);
 });
 

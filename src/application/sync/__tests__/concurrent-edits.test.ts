@@ -3,7 +3,7 @@ import { deleteCook, updateCook } from '@application/cooks/cook-operations';
 import { createTestId } from '@test/builders';
 import { createPhotoBytes } from '@test/fakes/photo-fakes';
 
-import { advanceDays, buildRecords, createPhone, readRecords, syncPhones } from './test-phones';
+import { advanceDays, buildRecords, createPhonePair, readRecords, syncPhones } from './test-phones';
 
 const photoId = createTestId();
 const { cook, entry, records } = buildRecords({ photoIds: [photoId] });
@@ -12,9 +12,7 @@ let phone;
 let otherPhone;
 
 beforeEach(async () => {
-  const files = new Map();
-  phone = await createPhone(files, { records });
-  otherPhone = await createPhone(files);
+  ({ first: phone, second: otherPhone } = await createPhonePair(records));
   await syncPhones(phone, otherPhone);
 });
 

@@ -79,6 +79,19 @@ test('a deleted entry stays deleted when a later edit restores its purged cook',
   expect((await readRecords(phone)).entries).toEqual([expect.objectContaining({ deleted: true })]);
 });
 
+test.each([0, 1, 2, 3])(
+  "a purge that stops after %d rows keeps the deletion of a purged cook's entry",
+  async (rowCount) => {
+    await editRecord(phone, 'entries', entry, { deleted: true });
+    await editRecord(phone, 'cooks', cook, { deleted: true });
+    phone.services.keyValueStore.remainingWriteCount = rowCount;
+
+    const { entries } = await syncAfterDays(30);
+
+    expect(entries).toEqual([expect.objectContaining({ id: entry.id, deleted: true })]);
+  },
+);
+
 describe('a photo that a merge left unlisted', () => {
   beforeEach(async () => {
     await editRecord(phone, 'cooks', cook, { photoIds: [] });

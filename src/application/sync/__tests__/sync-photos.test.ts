@@ -5,7 +5,7 @@ import { launchApplication } from '@test/test-services';
 
 import {
   advanceDays,
-  createPhone,
+  createPhonePair,
   editRecord,
   getOutcome,
   listFileNames,
@@ -22,9 +22,7 @@ let first;
 let second;
 
 beforeEach(async () => {
-  files = new Map();
-  first = await createPhone(files, { records: { cooks: [cook] } });
-  second = await createPhone(files);
+  ({ files, first, second } = await createPhonePair({ cooks: [cook] }));
   await syncPhones(first);
 });
 
@@ -74,7 +72,7 @@ describe('transfers', () => {
     expect(second.services.photoStore.files).toEqual(expectedFiles);
   });
 
-  test('an unreadable photo does not hold back the next one', async () => {
+  test('an unreadable photo does not block the next one', async () => {
     jest
       .spyOn(second.services.cloud.container, 'readBytes')
       .mockRejectedValueOnce(new Error('EIO'));
@@ -119,7 +117,7 @@ describe('unlisted photos in the cloud', () => {
     expect(listPhotos()).toHaveLength(2);
   });
 
-  test('a photo leaves after 30 days', async () => {
+  test('a photo is removed after 30 days', async () => {
     advanceDays(30, first);
 
     await syncPhones(first);
@@ -138,7 +136,7 @@ describe('unlisted photos in the cloud', () => {
     expect(listPhotos()).toHaveLength(2);
   });
 
-  test('no photo leaves while a snapshot is unmerged', async () => {
+  test('no photo is removed while a snapshot is unmerged', async () => {
     files.set('snapshot_v2_future.bin', new Uint8Array([1]));
     advanceDays(30, first);
 
@@ -147,7 +145,7 @@ describe('unlisted photos in the cloud', () => {
     expect(listPhotos()).toHaveLength(2);
   });
 
-  test('no photo leaves while a shard is damaged', async () => {
+  test('no photo is removed while a shard is damaged', async () => {
     first.services.keyValueStore.items.set(getShardKey('cooks', cook.id), '{');
     advanceDays(30, first);
 

@@ -3,12 +3,12 @@ import { launchApplication } from '@test/test-services';
 
 import {
   buildRecords,
-  createPhone,
+  createPhonePair,
   editRecord,
   flushPromises,
   getCook,
   getOutcome,
-  listFileNames,
+  listSnapshots,
   readRecords,
   syncPhones,
   truncateBytes,
@@ -21,14 +21,8 @@ let first;
 let second;
 
 beforeEach(async () => {
-  files = new Map();
-  first = await createPhone(files, { records });
-  second = await createPhone(files);
+  ({ files, first, second } = await createPhonePair(records));
 });
-
-function listSnapshots() {
-  return listFileNames(files, 'snapshot_');
-}
 
 describe('exchanging records', () => {
   test('every record type reaches an empty phone', async () => {
@@ -66,11 +60,11 @@ describe('exchanging records', () => {
 
   test('two phones stop writing snapshots once they agree', async () => {
     await syncPhones(first, second);
-    const names = listSnapshots();
+    const names = listSnapshots(files);
 
     await syncPhones(first, second, first, second);
 
-    expect(listSnapshots()).toEqual(names);
+    expect(listSnapshots(files)).toEqual(names);
   });
 
   test('an edit made during a pull is kept', async () => {
@@ -118,12 +112,12 @@ describe('exchanging records', () => {
 describe('snapshot files', () => {
   test('a phone removes its own older snapshot and no other', async () => {
     await syncPhones(first, second);
-    const [, secondName] = listSnapshots();
+    const [, secondName] = listSnapshots(files);
     await editRecord(first, 'cooks', cook);
 
     await syncPhones(first);
 
-    expect(listSnapshots()).toEqual([secondName, expect.any(String)]);
+    expect(listSnapshots(files)).toEqual([secondName, expect.any(String)]);
   });
 
   test('a truncated snapshot is read again once it is whole', async () => {

@@ -27,6 +27,12 @@ export function createPhone(files = new Map(), { backupContainer, ...options } =
   return createTestApplication({ ...options, overrides: { cloud } });
 }
 
+/** Launches two phones on one cloud: `first` with `records`, and `second` empty. */
+export async function createPhonePair(records) {
+  const files = new Map();
+  return { files, first: await createPhone(files, { records }), second: await createPhone(files) };
+}
+
 export async function syncPhones(...phones) {
   for (const phone of phones) await phone.sync.getState().syncNow();
 }
@@ -57,6 +63,10 @@ export function advanceDays(dayCount, ...phones) {
 
 export function listFileNames(files, prefix) {
   return [...files.keys()].filter((name) => name.startsWith(prefix));
+}
+
+export function listSnapshots(files) {
+  return listFileNames(files, 'snapshot_');
 }
 
 export function truncateBytes(bytes) {

@@ -18,27 +18,27 @@ function injectFailure({ keyValueStore, photoStore, cloud }, failingIndex) {
   const injection = { writeCount: 0 };
   const synchronousTargets = [keyValueStore.items, cloud.deviceState];
 
-  function interceptWrites(target, methodName, leaveRemains = () => undefined) {
+  function interceptWrites(target, methodName, writePartially = () => undefined) {
     const write = target[methodName].bind(target);
     target[methodName] = (...parameters) => {
       injection.writeCount += 1;
       if (injection.writeCount - 1 !== failingIndex) return write(...parameters);
-      leaveRemains(...parameters);
+      writePartially(...parameters);
       const error = new Error(`${methodName} failed at failingIndex ${failingIndex}`);
       if (synchronousTargets.includes(target)) throw error;
       return Promise.reject(error);
     };
   }
 
-  function leaveTruncatedFile(name, content) {
+  function writeTruncatedFile(name, content) {
     cloud.container.files.set(name, truncateBytes(Buffer.from(content)));
   }
 
   interceptWrites(keyValueStore.items, 'set');
   interceptWrites(photoStore, 'writePhotoBytes');
   interceptWrites(cloud.deviceState, 'writeText');
-  interceptWrites(cloud.container, 'writeText', leaveTruncatedFile);
-  interceptWrites(cloud.container, 'writeBytes', leaveTruncatedFile);
+  interceptWrites(cloud.container, 'writeText', writeTruncatedFile);
+  interceptWrites(cloud.container, 'writeBytes', writeTruncatedFile);
   interceptWrites(cloud.container, 'deleteFile');
   return injection;
 }
