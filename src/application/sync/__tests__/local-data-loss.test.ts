@@ -4,7 +4,7 @@ import { launchApplication } from '@test/test-services';
 
 import {
   buildRecords,
-  createPhonePair,
+  createPhone,
   editRecord,
   getCook,
   listSnapshots,
@@ -16,54 +16,56 @@ import {
 const { cook, entry, records } = buildRecords();
 
 let files;
-let first;
-let second;
+let phone;
 
 beforeEach(async () => {
-  ({ files, first, second } = await createPhonePair(records));
-  await syncPhones(first);
+  files = new Map();
+  phone = await createPhone(files, { records });
+  await syncPhones(phone);
 });
 
 test("an empty store is restored from the phone's own snapshot", async () => {
-  first.services.keyValueStore.items.clear();
-  const phone = await launchApplication(first.services);
+  phone.services.keyValueStore.items.clear();
+  const relaunchedPhone = await launchApplication(phone.services);
 
-  await syncPhones(phone);
+  await syncPhones(relaunchedPhone);
 
-  expect(await readRecords(phone)).toEqual({ ...records, photos: [] });
+  expect(await readRecords(relaunchedPhone)).toEqual({ ...records, photos: [] });
 });
 
 test('a shard that is corrupt at launch is restored', async () => {
-  first.services.keyValueStore.items.set(getShardKey('cooks', cook.id), '{');
-  const phone = await launchApplication(first.services);
+  phone.services.keyValueStore.items.set(getShardKey('cooks', cook.id), '{');
+  const relaunchedPhone = await launchApplication(phone.services);
 
-  await syncPhones(phone);
+  await syncPhones(relaunchedPhone);
 
-  expect(getCook(phone, cook)).toEqual(cook);
+  expect(getCook(relaunchedPhone, cook)).toEqual(cook);
 });
 
 test('a shard that is found corrupt during a push is restored before the push', async () => {
-  first.services.keyValueStore.items.set(getTimelineKey(cook.id), '{');
-  await editRecord(first, 'cooks', cook);
+  const otherPhone = await createPhone(files);
+  phone.services.keyValueStore.items.set(getTimelineKey(cook.id), '{');
+  await editRecord(phone, 'cooks', cook);
 
-  await syncPhones(first, second);
+  await syncPhones(phone, otherPhone);
 
-  expect((await readRecords(second)).entries).toEqual([entry]);
+  expect((await readRecords(otherPhone)).entries).toEqual([entry]);
 });
 
 async function relaunchWithOneNewCook() {
-  first.services.keyValueStore.items.clear();
-  const phone = await launchApplication(first.services);
-  await editRecord(phone, 'cooks', buildCook());
-  return phone;
+  phone.services.keyValueStore.items.clear();
+  const relaunchedPhone = await launchApplication(phone.services);
+  await editRecord(relaunchedPhone, 'cooks', buildCook());
+  return relaunchedPhone;
 }
 
 test('nothing is pushed while a snapshot cannot be read', async () => {
   const names = listSnapshots(files);
-  const phone = await relaunchWithOneNewCook();
-  phone.services.cloud.container.readText = () => Promise.reject(new Error('read failed'));
+  const relaunchedPhone = await relaunchWithOneNewCook();
+  relaunchedPhone.services.cloud.container.readText = () =>
+    Promise.reject(new Error('read failed'));
 
-  await syncPhones(phone);
+  await syncPhones(relaunchedPhone);
 
   expect(listSnapshots(files)).toEqual(names);
 });

@@ -1,6 +1,6 @@
 import {
   buildRecords,
-  createPhonePair,
+  createPhone,
   editRecord,
   flushPromises,
   getCook,
@@ -12,39 +12,39 @@ import {
 const { cook, records } = buildRecords();
 
 let files;
-let first;
-let second;
+let phone;
 
 beforeEach(async () => {
-  ({ files, first, second } = await createPhonePair(records));
+  files = new Map();
+  phone = await createPhone(files, { records });
 });
 
 describe('uploads that are not finished', () => {
   async function pushEditAs(uploadState) {
-    const { container } = first.services.cloud;
+    const { container } = phone.services.cloud;
     const { writeText } = container;
     jest.spyOn(container, 'writeText').mockImplementationOnce((name, text) => {
       container.uploadStates.set(name, uploadState);
       return writeText(name, text);
     });
-    await editRecord(first, 'cooks', cook);
-    await syncPhones(first);
+    await editRecord(phone, 'cooks', cook);
+    await syncPhones(phone);
   }
 
   test('a pending upload leaves lastSyncAt unchanged', async () => {
     await pushEditAs('pending');
 
-    expect(getOutcome(first)).toBe('transferring');
-    expect(first.settings.getState().lastSyncAt).toBeNull();
+    expect(getOutcome(phone)).toBe('transferring');
+    expect(phone.settings.getState().lastSyncAt).toBeNull();
   });
 
   test('the older snapshot stays until the newer one is uploaded', async () => {
-    await syncPhones(first);
+    await syncPhones(phone);
     await pushEditAs('pending');
     expect(listSnapshots(files)).toHaveLength(2);
-    first.services.cloud.container.uploadStates.clear();
+    phone.services.cloud.container.uploadStates.clear();
 
-    await syncPhones(first);
+    await syncPhones(phone);
 
     expect(listSnapshots(files)).toHaveLength(1);
   });
@@ -52,14 +52,14 @@ describe('uploads that are not finished', () => {
   test('an upload over quota is reported as full', async () => {
     await pushEditAs('over_quota');
 
-    expect(getOutcome(first)).toBe('full');
+    expect(getOutcome(phone)).toBe('full');
   });
 
   test('no further snapshot is written behind one that is over quota', async () => {
     await pushEditAs('over_quota');
-    await editRecord(first, 'cooks', cook);
+    await editRecord(phone, 'cooks', cook);
 
-    await syncPhones(first);
+    await syncPhones(phone);
 
     expect(listSnapshots(files)).toHaveLength(1);
   });
@@ -69,35 +69,36 @@ describe('a cloud that fails', () => {
   test.each(['offline', 'full', 'signed_out'])(
     '%s is reported without setting lastSyncAt',
     async (condition) => {
-      first.services.cloud.container.condition = condition;
+      phone.services.cloud.container.condition = condition;
 
-      await syncPhones(first);
+      await syncPhones(phone);
 
-      expect(getOutcome(first)).toBe(condition);
-      expect(first.settings.getState().lastSyncAt).toBeNull();
+      expect(getOutcome(phone)).toBe(condition);
+      expect(phone.settings.getState().lastSyncAt).toBeNull();
     },
   );
 
   test('a call times out after 10 s', async () => {
-    const { container, taskScheduler } = first.services.cloud;
+    const { container, taskScheduler } = phone.services.cloud;
     container.condition = 'slow';
-    const sync = first.sync.getState().syncNow();
+    const sync = phone.sync.getState().syncNow();
     await flushPromises();
     taskScheduler.advanceTime(9999);
     await flushPromises();
-    expect(getOutcome(first)).toBeUndefined();
+    expect(getOutcome(phone)).toBeUndefined();
 
     taskScheduler.advanceTime(1);
     await sync;
 
-    expect(getOutcome(first)).toBe('timeout');
+    expect(getOutcome(phone)).toBe('timeout');
   });
 
   test('a full cloud still delivers records', async () => {
-    second.services.cloud.container.condition = 'full';
+    const otherPhone = await createPhone(files);
+    otherPhone.services.cloud.container.condition = 'full';
 
-    await syncPhones(first, second);
+    await syncPhones(phone, otherPhone);
 
-    expect(getCook(second, cook)).toEqual(cook);
+    expect(getCook(otherPhone, cook)).toEqual(cook);
   });
 });
