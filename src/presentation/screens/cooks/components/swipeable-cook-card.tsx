@@ -1,6 +1,6 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ReduceMotion } from 'react-native-reanimated';
 
 import type { Cook } from '@domain/cooks/cook';
@@ -20,11 +20,10 @@ const ANIMATION_OPTIONS = { reduceMotion: ReduceMotion.Never };
 export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
   const styles = useStyles();
   const { completeCookNow } = useCookActions();
-  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  // The card is not closed first: completing unmounts it, and a failed write can be tried again.
   function completeCook(): void {
-    swipeableRef.current?.close();
     void completeCookNow(cook);
   }
 
@@ -50,7 +49,6 @@ export function SwipeableCookCard({ cook }: { cook: Cook }): ReactElement {
 
   return (
     <Swipeable
-      ref={swipeableRef}
       testID={`swipe-${cook.id}`}
       animationOptions={ANIMATION_OPTIONS}
       overshootRight={false}
