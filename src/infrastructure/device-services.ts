@@ -23,7 +23,6 @@ import {
 import { createDeviceWidgetPublisher } from './widgets/device-widget-publisher';
 
 export function createDeviceServices(): Services {
-  const clock = createSystemClock();
   const idGenerator = createUuidGenerator();
   const keyValueStore = createAsyncStorageKeyValueStore();
 
@@ -33,8 +32,8 @@ export function createDeviceServices(): Services {
     appShell: createExpoAppShell(),
     backupArchive: createZipBackupArchive(),
     cardCapture: createViewShotCardCapture(),
-    clock,
-    cloud: createDeviceCloudPorts({ clock, idGenerator }),
+    clock: createSystemClock(),
+    cloud: createDeviceCloudPorts({ idGenerator }),
     fileSharer: createExpoFileSharer(),
     haptics: createExpoHaptics(),
     idGenerator,

@@ -52,8 +52,6 @@ function createAndroidPorts(idGenerator: IdGenerator): CloudPorts {
   };
 }
 
-export function createDeviceCloudPorts({
-  idGenerator,
-}: Pick<Services, 'clock' | 'idGenerator'>): CloudPorts {
+export function createDeviceCloudPorts({ idGenerator }: Pick<Services, 'idGenerator'>): CloudPorts {
   return Platform.OS === 'ios' ? createIosPorts(idGenerator) : createAndroidPorts(idGenerator);
 }
