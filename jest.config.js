@@ -22,7 +22,7 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/jest-setup.ts'],
     testMatch: ['**/*.test.tsx', `**/*.test.${platform}.tsx`],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@iconify-icons|@shopify/flash-list|standard-navigation))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };

@@ -6,11 +6,10 @@ import Svg, { Path } from 'react-native-svg';
 import type { ColorName } from '@presentation/theme/colors';
 import { useColors } from '@presentation/theme/use-theme';
 
-import { MATERIAL_ICON_PATHS } from './material-icon-paths';
+import { getMaterialIconPath, type MaterialIconName } from './material-icons';
 
 /** An Ionicons name for navigation and actions, or `{ material }` for food and grills. */
-export type IconName =
-  keyof typeof Ionicons.glyphMap | { material: keyof typeof MATERIAL_ICON_PATHS };
+export type IconName = keyof typeof Ionicons.glyphMap | { material: MaterialIconName };
 
 interface IconProps {
   name: IconName;
@@ -25,7 +24,7 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={MATERIAL_ICON_PATHS[name.material]} fill={fill} />
+        <Path d={getMaterialIconPath(name.material)} fill={fill} />
       </Svg>
     </View>
   );
