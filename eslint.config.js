@@ -66,7 +66,11 @@ module.exports = defineConfig([
   { ignores: ['**/dist/', '**/.expo/', 'ios/', 'android/'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/internal-regex':
+        '^@(application|assets|dev|domain|infrastructure|modules|presentation|test)/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     linterOptions: { reportUnusedDisableDirectives: 'error' },
     rules: {
       'import/order': [

@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 
-import { App } from '@presentation/app/app';
 import { registerRootComponent } from 'expo';
 import { type ReactElement, Suspense, use } from 'react';
+
+import { App } from '@presentation/app/app';
 
 import { createPreviewServices } from './preview-services';
 

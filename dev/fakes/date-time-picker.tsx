@@ -1,10 +1,11 @@
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+
 import { parseCalendarDate } from '@domain/units/calendar-date';
 import type { DateTimePickerProps } from '@presentation/platform/platform-components';
 import { RADII, SPACING } from '@presentation/theme/metrics';
 import { FONT_FAMILIES } from '@presentation/theme/typography';
 import { useColors } from '@presentation/theme/use-theme';
-import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
 
 export function PreviewDateTimePicker({
   mode,

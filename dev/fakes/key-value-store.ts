@@ -1,5 +1,6 @@
-import type { KeyValueStore } from '@domain/system/system-ports';
 import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
+
+import type { KeyValueStore } from '@domain/system/system-ports';
 
 /** On IndexedDB, which holds 5,000 cooks. `storage=full` makes every write fail. */
 export function createPreviewKeyValueStore(query: URLSearchParams): KeyValueStore {

@@ -1,5 +1,6 @@
-import type { ArchiveFile, ArchiveReader, ArchiveWriter } from '@domain/backup/backup-archive';
 import { unzipSync, zipSync } from 'fflate';
+
+import type { ArchiveFile, ArchiveReader, ArchiveWriter } from '@domain/backup/backup-archive';
 
 /** Builds a real zip in memory. `storeZip` returns the URI at which it keeps the bytes. */
 export function createMemoryZipWriter(

@@ -1,7 +1,8 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 import type { Notifier, ScheduledNotification } from '@domain/reminders/notifier';
 import { createEventEmitter } from '@domain/system/event-emitter';
 import type { Clock } from '@domain/system/system-ports';
-import { millisecondsInWeek } from 'date-fns/constants';
 
 /** `setTimeout` fires at once when its delay exceeds about 24 days. */
 const MAX_DELAY_MS = 3 * millisecondsInWeek;

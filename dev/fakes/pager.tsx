@@ -1,6 +1,7 @@
-import type { PagerProps } from '@presentation/platform/platform-components';
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+
+import type { PagerProps } from '@presentation/platform/platform-components';
 
 export function PreviewPager({ pageIndex, onPageIndexChange, children }: PagerProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);

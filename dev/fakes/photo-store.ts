@@ -1,7 +1,8 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
 import { limitImageSize, PHOTO_JPEG_QUALITY, PHOTO_LONG_SIDE_PX } from '@domain/photos/photo';
 import type { PhotoStore } from '@domain/photos/photo-store';
 import { createEventEmitter } from '@domain/system/event-emitter';
-import { createStore, del, get, keys, set } from 'idb-keyval';
 
 const MIME_TYPE = 'image/jpeg';
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
 import type {
   AppShell,
   FileSharer,
@@ -5,7 +7,6 @@ import type {
   IdGenerator,
   LocaleProvider,
 } from '@domain/system/system-ports';
-import { randomUUID } from 'expo-crypto';
 
 import packageJson from '../../package.json';
 

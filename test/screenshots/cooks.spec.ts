@@ -1,5 +1,5 @@
-import { chooseRadio, dragTouches, getButton, getCenter, openTab } from '../e2e/preview';
 import { captureStates } from './capture';
+import { chooseRadio, dragTouches, getButton, getCenter, openTab } from '../e2e/preview';
 
 captureStates('cooks list', 'dataset=sample', async (page, capture) => {
   await capture('cooks');

@@ -7,8 +7,8 @@ import { texts } from '@presentation/i18n';
 import { CONTROL_SIZES, SPACING } from '@presentation/theme/metrics';
 import { createStylesHook } from '@presentation/theme/use-theme';
 
-import type { LabeledMonthCount } from '../hooks/use-month-report';
 import { BAR_START_COLOR } from './horizontal-bar';
+import type { LabeledMonthCount } from '../hooks/use-month-report';
 
 const MIN_BAR_HEIGHT = 4;
 const BAR_HEIGHT_RANGE = 52;
