@@ -2,21 +2,10 @@ import path from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
 
+import { APP_ICON_IDS } from '@domain/icons/app-icon';
 import { getContrastRatio } from '@test/contrast';
 
 const ICONS_DIRECTORY = path.join(__dirname, '..', '..', 'assets', 'icons');
-const ICON_IDS = [
-  'ember',
-  'charcoal',
-  'smoke',
-  'sage',
-  'sunset',
-  'paper',
-  'midnight',
-  'pride',
-  'italy',
-  'usa',
-];
 const DISC_ICON_IDS = ['pride', 'italy', 'usa'];
 const IOS_ICON_SIZE = 1024;
 /** Android guarantees that the central 66 dp circle of a 108 dp layer is never masked. */
@@ -86,7 +75,7 @@ async function measureContentRadiusRatio(relativePath: string): Promise<number> 
   return radius / info.width;
 }
 
-describe.each(ICON_IDS)('the %s icon', (iconId) => {
+describe.each(APP_ICON_IDS)('the %s icon', (iconId) => {
   it('is 1024 pixels square on iOS', async () => {
     expect(await openIcon(`${iconId}/ios.png`).metadata()).toMatchObject({
       width: IOS_ICON_SIZE,

@@ -1,4 +1,5 @@
 import type { Cook } from '@domain/cooks/cook';
+import { EMPTY_COOK_TEMPLATE } from '@domain/cooks/cook-setup';
 import type { Grill } from '@domain/grills/grill';
 import type { Recipe } from '@domain/recipes/recipe';
 import { texts } from '@presentation/i18n';
@@ -16,26 +17,16 @@ export const EXAMPLE_ELAPSED_MS = 24_138_000;
 export const EXAMPLE_TARGET_C = 95;
 
 export const EXAMPLE_COOK: Cook = {
+  ...EMPTY_COOK_TEMPLATE,
   ...METADATA,
   title: examples.completedCook,
   grillId: METADATA.id,
   status: 'completed',
   proteins: ['beef'],
   technique: 'low_and_slow',
-  plannedAt: null,
   startAt: START_AT,
   endAt: '2027-07-04T18:40:00.000Z',
-  targetTempC: null,
-  reachedTempC: null,
-  ambientTempC: null,
-  photoIds: [],
-  notes: null,
-  recipeId: null,
-  sourceCookId: null,
-  weightKg: null,
-  wood: null,
   rating: 5,
-  nextTimeNote: null,
 };
 
 export const EXAMPLE_KAMADO: Grill = {
