@@ -4,7 +4,7 @@ import { buildCook, buildGrill, getInstantFromNow, TEST_NOW } from '../builders'
 import { swipeToComplete } from '../gestures';
 import { readStoredRecords, renderApp } from '../render-app';
 
-test('acceptance check 3: swipe to complete', async () => {
+test('Swipe to complete: a cook started 2 h ago ends now and shows 2 h 0 min', async () => {
   const cook = buildCook({ status: 'in_progress', startAt: getInstantFromNow(-120) });
   const services = await renderApp({ records: { grills: [buildGrill()], cooks: [cook] } });
 

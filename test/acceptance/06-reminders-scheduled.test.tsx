@@ -34,7 +34,7 @@ async function deleteOpenCook() {
   await pressButton('Delete');
 }
 
-describe('6. Reminders scheduled', () => {
+describe('Reminders scheduled', () => {
   const options = { records: { grills }, settings: { remindersOn: true } };
 
   test('a cook planned for tomorrow 13:00 has reminders today 19:00 and tomorrow 08:00', async () => {

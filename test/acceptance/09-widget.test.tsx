@@ -7,7 +7,7 @@ const currentCook = buildCook({ status: 'in_progress', title: 'Pulled pork', tar
 const plannedCook = buildCook({ status: 'planned', title: 'Beer-can chicken' });
 const records = { grills: [buildGrill()], cooks: [currentCook, plannedCook] };
 
-describe('9. Widget', () => {
+describe('Widget', () => {
   test('a cook in progress shows its title, a running timer and the target temperature', async () => {
     const { widgetPublisher } = await renderApp({ records });
 

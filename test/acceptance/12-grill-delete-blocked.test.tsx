@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildCook, buildGrill } from '../builders';
 import { openTab, pressButton, readStoredRecords, renderApp } from '../render-app';
 
-test('acceptance check 12: grill delete blocked', async () => {
+test('Grill delete blocked: the message names the 2 cooks that use it', async () => {
   const cooks = [buildCook(), buildCook({ status: 'planned' }), buildCook({ deleted: true })];
   const services = await renderApp({ records: { grills: [buildGrill()], cooks } });
   await openTab('Grills');
