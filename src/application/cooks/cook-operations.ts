@@ -16,7 +16,12 @@ export interface CookWriteOptions {
   completedCookIds?: readonly string[];
 }
 
-function createVersion(records: LogbookRecords, id: string, fields: CookFields, now: Date): Cook {
+export function createCookVersion(
+  records: LogbookRecords,
+  id: string,
+  fields: CookFields,
+  now: Date,
+): Cook {
   return cookSchema.parse({ ...fields, ...getNextMetadata(records, id, now) });
 }
 
@@ -33,9 +38,9 @@ export function saveCook(
       const completedCooks = completedCookIds
         .flatMap((id) => records.cooks.get(id) ?? [])
         .filter((cook) => cook.status === 'in_progress')
-        .map((cook) => createVersion(records, cook.id, completeCook(cook, now), now));
+        .map((cook) => createCookVersion(records, cook.id, completeCook(cook, now), now));
       const fields = buildFields(records.cooks.get(cookId), now);
-      return { cooks: [...completedCooks, createVersion(records, cookId, fields, now)] };
+      return { cooks: [...completedCooks, createCookVersion(records, cookId, fields, now)] };
     },
     newPhotos,
   );

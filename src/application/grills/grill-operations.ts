@@ -1,8 +1,8 @@
 import type { ApplicationCore } from '@application/application-core';
+import { createCookVersion } from '@application/cooks/cook-operations';
 import { selectGrillUsage } from '@application/logbook/logbook-selectors';
 import type { WriteResult } from '@application/logbook/logbook-store';
 import { getNextMetadata } from '@application/logbook/next-metadata';
-import { cookSchema } from '@domain/cooks/cook';
 import { type Grill, grillSchema } from '@domain/grills/grill';
 import { markDeleted, type RecordFields } from '@domain/records/record';
 
@@ -30,13 +30,7 @@ export function reassignCooks(
     const now = services.clock.getNow();
     const cooks = [...records.cooks.values()]
       .filter((cook) => cook.grillId === fromGrillId)
-      .map((cook) =>
-        cookSchema.parse({
-          ...cook,
-          grillId: toGrillId,
-          ...getNextMetadata(records, cook.id, now),
-        }),
-      );
+      .map((cook) => createCookVersion(records, cook.id, { ...cook, grillId: toGrillId }, now));
     return { cooks };
   });
 }

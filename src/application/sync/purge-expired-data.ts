@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as z from 'zod';
 
 import type { ApplicationCore } from '@application/application-core';
@@ -10,7 +11,7 @@ import { listOwnerlessPhotoIds, planPurge } from '@domain/sync/retention';
 import { trackUnlistedPhotos } from './unlisted-photos';
 
 /** A purge reads every record, so it does not run with each sync. */
-const PURGE_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const PURGE_INTERVAL_MS = millisecondsInDay;
 
 /** Resolves to false when the write failed. */
 async function purgeRecordsAndPhotos(core: ApplicationCore, now: Date): Promise<boolean> {

@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { isLiveRecord, type Tombstone } from '@domain/records/record';
 import type { RecordChanges, RecordSet } from '@domain/records/record-set';
 
 type EntryVersion = RecordSet['entries'][number];
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * millisecondsInDay;
 
 export function isPastRetention(instant: string, now: Date): boolean {
   return now.getTime() - Date.parse(instant) >= RETENTION_MS;

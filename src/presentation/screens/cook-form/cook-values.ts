@@ -2,6 +2,7 @@ import type { CookFields } from '@application/cooks/cook-operations';
 import type { CookEdit } from '@domain/cooks/cook-edit';
 import type { CookTemplate } from '@domain/cooks/cook-setup';
 import { convertFromKilograms } from '@domain/units/weight';
+import { pickChangedFields } from '@presentation/components/forms/changed-values';
 import { getTemperatureText } from '@presentation/components/forms/field-schemas';
 import type { PhotoFieldValue } from '@presentation/components/forms/photo-field';
 import type { Formatters } from '@presentation/i18n/formatters';
@@ -61,10 +62,9 @@ export function createCookEdit(
   parsedValues: ParsedCookValues,
   changedValues: Partial<CookValues>,
 ): CookEdit {
-  const { grillId, status, photos } = parsedValues;
-  const changes: Partial<CookFields> = Object.fromEntries(
-    Object.entries(parsedValues).filter(([name]) => name in changedValues && name in template),
-  );
+  const { photos, ...formFields } = parsedValues;
+  const { grillId, status } = formFields;
+  const changes: Partial<CookFields> = pickChangedFields(formFields, changedValues);
   if ('photos' in changedValues) changes.photoIds = photos.photoIds;
   return {
     fields: { ...template, ...changes, grillId, status },
